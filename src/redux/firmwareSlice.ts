@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const firmwareSlice = createSlice({ name: 'firmware', initialState: {}, reducers: {} });

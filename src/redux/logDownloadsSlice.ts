@@ -1,0 +1,69 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { AppErrorCode } from '../lib/AppError';
+import { getLogKey } from '../lib/logIdentity';
+import type { RemoteLog } from '../types/logs';
+
+export type LogDownloadOutcome =
+  { status: 'saved' } | { status: 'duplicate' } | { status: 'failed'; errorCode: AppErrorCode };
+
+export interface LogDownloadProgress {
+  logKey: string;
+  transferredBytes: number;
+  /** Null until there is enough data for an estimate. */
+  remainingMs: number | null;
+}
+
+/** The logs that the user asked for since the device was last idle, in download order. */
+export interface LogDownloadRun {
+  deviceId: string;
+  status:
+    'running' | 'cancelling' | 'finished' | 'cancelled' | 'deviceLost' | 'interruptedByInstall';
+  logs: RemoteLog[];
+  /** By log key. A log with no outcome is waiting or in progress, or the run ended before it. */
+  outcomes: Record<string, LogDownloadOutcome>;
+}
+
+interface LogDownloadsState {
+  run: LogDownloadRun | null;
+  /** Apart from `run`, so that a progress event leaves the selectors on `run` unchanged. */
+  progress: LogDownloadProgress | null;
+}
+
+const initialState: LogDownloadsState = { run: null, progress: null };
+
+export const logDownloadsSlice = createSlice({
+  name: 'logDownloads',
+  initialState,
+  reducers: {
+    logDownloadsRequested(state, action: PayloadAction<{ deviceId: string; logs: RemoteLog[] }>) {
+      const { deviceId, logs } = action.payload;
+      if (state.run?.status !== 'running') {
+        state.run = { deviceId, status: 'running', logs, outcomes: {} };
+        return;
+      }
+      const requestedKeys = new Set(original(state.run)?.logs.map(getLogKey));
+      state.run.logs.push(...logs.filter(log => !requestedKeys.has(getLogKey(log))));
+    },
+    logDownloadProgressed(state, action: PayloadAction<LogDownloadProgress>) {
+      state.progress = action.payload;
+    },
+    logDownloadsSettled(state, action: PayloadAction<Record<string, LogDownloadOutcome>>) {
+      Object.assign(state.run?.outcomes ?? {}, action.payload);
+    },
+    logDownloadRunStatusChanged(state, action: PayloadAction<LogDownloadRun['status']>) {
+      if (state.run) {
+        state.run.status = action.payload;
+      }
+      state.progress = null;
+    },
+    logDownloadRunDismissed: () => initialState,
+  },
+});
+
+export const {
+  logDownloadProgressed,
+  logDownloadRunDismissed,
+  logDownloadRunStatusChanged,
+  logDownloadsRequested,
+  logDownloadsSettled,
+} = logDownloadsSlice.actions;

@@ -1,0 +1,54 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { convertToRemoteLog, getLogKey } from '../lib/logIdentity';
+import type { LogFile } from '../types/logs';
+import { INITIAL_DEVICE_LOGS } from './deviceLogsSlice';
+import type { RootState } from './store';
+
+const selectDeviceIdArgument = (_state: RootState, deviceId: string) => deviceId;
+
+export const selectLogFile = (state: RootState, logFileId: string): LogFile | undefined =>
+  state.records.logFile[logFileId];
+
+export const selectLogFiles = createSelector(
+  [(state: RootState) => state.records.logFile],
+  logFiles => Object.values(logFiles),
+);
+
+export const selectDeviceLogFiles = createSelector(
+  [selectLogFiles, selectDeviceIdArgument],
+  (logFiles, deviceId) => logFiles.filter(logFile => logFile.deviceId === deviceId),
+);
+
+export const selectDeviceLogs = (state: RootState, deviceId: string) =>
+  state.deviceLogs[deviceId] ?? INITIAL_DEVICE_LOGS;
+
+/** Keys of the device's logs that are on the phone. */
+export const selectStoredLogKeys = createSelector(
+  [selectDeviceLogFiles],
+  logFiles => new Set(logFiles.map(logFile => getLogKey(convertToRemoteLog(logFile)))),
+);
+
+export const selectDownloadedLogKeyRecords = createSelector(
+  [(state: RootState) => state.records.downloadedLogKeys, selectDeviceIdArgument],
+  (records, deviceId) => Object.values(records).filter(record => record.deviceId === deviceId),
+);
+
+/** Keys of the device's logs that were downloaded but have no LogFile of their own. */
+export const selectRememberedLogKeys = createSelector(
+  [selectDownloadedLogKeyRecords],
+  records => new Set(records.flatMap(record => record.logKeys)),
+);
+
+/** The listed logs that were never downloaded. */
+export const selectNewLogs = createSelector(
+  [
+    (state: RootState, deviceId: string) => selectDeviceLogs(state, deviceId).listing,
+    selectStoredLogKeys,
+    selectRememberedLogKeys,
+  ],
+  (listing, storedKeys, rememberedKeys) =>
+    (listing?.logs ?? []).filter(log => {
+      const logKey = getLogKey(log);
+      return !storedKeys.has(logKey) && !rememberedKeys.has(logKey);
+    }),
+);

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const videosSlice = createSlice({ name: 'videos', initialState: {}, reducers: {} });

@@ -1,0 +1,43 @@
+import { launchStatusChanged, unreadableRecordsFound } from '../../redux/launchSlice';
+import { recordsChanged } from '../../redux/recordsSlice';
+import { RECORD_TYPES, type RecordType } from '../../types/records';
+import type { AppThunk } from '../appDependencies';
+import { recoverInterruptedUpdates } from '../firmware/firmwareLifecycle';
+import { recoverInterruptedUploads } from '../uploads/uploadLifecycle';
+import { deleteOrphanedFiles } from './deleteOrphanedFiles';
+
+/** These can number in the thousands, and Home renders without them. */
+const DEFERRED_TYPES: RecordType[] = ['logFile', 'downloadedLogKeys', 'videoItem'];
+const INITIAL_TYPES = RECORD_TYPES.filter(type => !DEFERRED_TYPES.includes(type));
+
+const loadRecordTypes =
+  (types: RecordType[]): AppThunk =>
+  async (dispatch, _getState, { recordStorage }) => {
+    const { records, unreadableIds } = await recordStorage.loadRecords(types);
+    dispatch(recordsChanged({ save: records }));
+    dispatch(unreadableRecordsFound(unreadableIds));
+  };
+
+/** Loads the records and repairs what an interrupted run left. A failed read leads to no write. */
+export const loadRecords =
+  (onInitialRecordsLoaded: () => void): AppThunk =>
+  async (dispatch, _getState, { fileStorage }) => {
+    dispatch(launchStatusChanged('loading'));
+    try {
+      await dispatch(loadRecordTypes(INITIAL_TYPES));
+      dispatch(launchStatusChanged('loadingLogs'));
+      onInitialRecordsLoaded();
+      await dispatch(loadRecordTypes(DEFERRED_TYPES));
+      await fileStorage.createDirectories();
+    } catch {
+      dispatch(launchStatusChanged('failed'));
+      return;
+    }
+    // A repair that fails, as on a full disk, must not lock the user out. The next launch repeats it.
+    await Promise.allSettled([
+      dispatch(deleteOrphanedFiles()),
+      dispatch(recoverInterruptedUpdates()),
+      dispatch(recoverInterruptedUploads()),
+    ]);
+    dispatch(launchStatusChanged('ready'));
+  };

@@ -1,0 +1,5 @@
+import type { AppThunk } from '../appDependencies';
+
+export const recoverInterruptedUploads = (): AppThunk => async () => {};
+
+export const processUploadQueue = (): AppThunk => async () => {};
