@@ -1,0 +1,16 @@
+/* A phone's scroll indicators take no layout space. */
+* {
+  scrollbar-width: none;
+}
+
+#root {
+  overflow: hidden;
+}
+
+/*
+ * In a browser, SafeAreaProvider measures an element that is padded by env(safe-area-inset-*), and
+ * that replaces its initialMetrics. A page cannot set env(), so this rule sets the padding.
+ */
+body > [style*='safe-area-inset-top'] {
+  padding: var(--safe-area-insets) !important;
+}

@@ -1,0 +1,48 @@
+import type { Root } from 'react-dom/client';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import App from '../../App';
+import { createHttpClients } from '../../src/api/createHttpClients';
+import { createAppDependencies } from '../../src/services/appDependencies';
+import { handleAppCommands } from './appCommands';
+import { createControlClient } from './controlClient';
+import type { PreviewOptions } from './previewOptions';
+import { createPlatformModules } from './standIns/createPlatformModules';
+import { createSystemDirectories, eraseFiles } from './standIns/fileSystem/fileSystem';
+import { eraseKeyValueStorage } from './standIns/keyValueStorage';
+import { createSimulatorMirror } from './standIns/simulatorMirror';
+import './app.css';
+
+const SUPPORT_EMAIL = 'support@example.com';
+
+/** A phone has its fonts at launch. A browser would first lay out text in a fallback font. */
+async function loadFonts(): Promise<void> {
+  await Promise.all([...document.fonts].map(font => font.load()));
+}
+
+function applySafeAreaInsets({ top, right, bottom, left }: EdgeInsets): void {
+  const padding = `${top}px ${right}px ${bottom}px ${left}px`;
+  document.body.style.setProperty('--safe-area-insets', padding);
+}
+
+async function eraseAppData(): Promise<void> {
+  await eraseKeyValueStorage();
+  await eraseFiles();
+}
+
+/** The browser's counterpart of index.js. */
+export async function renderApp(root: Root, options: PreviewOptions): Promise<void> {
+  const [simulator] = await Promise.all([
+    createSimulatorMirror(createControlClient(options.controlBaseUrl)),
+    createSystemDirectories(),
+    loadFonts(),
+  ]);
+  await handleAppCommands(eraseAppData);
+  applySafeAreaInsets(options.safeAreaInsets);
+
+  const { deviceBaseUrl, vendorApiBaseUrl } = options;
+  const appConfig = { deviceBaseUrl, vendorApiBaseUrl, supportEmail: SUPPORT_EMAIL };
+  const platformModules = createPlatformModules(options.os, simulator);
+  const apiClients = createHttpClients(platformModules, appConfig);
+  const dependencies = createAppDependencies({ platformModules, apiClients, appConfig });
+  root.render(<App dependencies={dependencies} />);
+}

@@ -1,0 +1,56 @@
+import { useEffect, useImperativeHandle, useRef, useState, type RefAttributes } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WebViewProps } from 'react-native-webview';
+import type { WebViewHandle } from '../../../../src/types/platformModules';
+import { createPageNavigator } from './createPageNavigator';
+import { interceptNavigations } from './pageRequests';
+
+const FRAME_STYLE = { position: 'absolute', width: '100%', height: '100%', border: 0 } as const;
+
+/** A cross-origin iframe reports no navigations, so this fetches each page and uses srcdoc. */
+export const WebView = ({ ref, ...props }: WebViewProps & RefAttributes<WebViewHandle>) => {
+  const [frame, setFrame] = useState({ key: 0, html: '' });
+  const propsRef = useRef(props);
+  useEffect(() => {
+    propsRef.current = props;
+  });
+
+  const [pageNavigator] = useState(() =>
+    createPageNavigator(
+      () => propsRef.current,
+      // A new key reloads identical HTML too, and adds no entry to the browser's history.
+      ({ html }) => setFrame(({ key }) => ({ key: key + 1, html })),
+    ),
+  );
+  useImperativeHandle(ref, () => pageNavigator, [pageNavigator]);
+
+  const url = props.source && 'uri' in props.source ? props.source.uri : undefined;
+  useEffect(() => {
+    if (url) {
+      pageNavigator.navigate({ url, navigationType: 'other' });
+    }
+    return pageNavigator.stopLoading;
+  }, [pageNavigator, url]);
+
+  return (
+    <View style={[styles.container, props.containerStyle]} testID={props.testID}>
+      <View style={[styles.page, props.style]}>
+        <iframe
+          key={frame.key}
+          title="WebView"
+          sandbox="allow-forms allow-modals allow-same-origin allow-scripts"
+          srcDoc={frame.html}
+          style={FRAME_STYLE}
+          onLoad={({ currentTarget: { contentWindow } }) =>
+            contentWindow && interceptNavigations(contentWindow, pageNavigator.navigate)
+          }
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  page: { flex: 1, backgroundColor: '#FFFFFF' },
+});
