@@ -9,6 +9,7 @@
       content="default-src http://127.0.0.1:* http://localhost:* ws://127.0.0.1:* ws://localhost:* blob: data: 'unsafe-inline' 'unsafe-eval'"
     />
     <title>Roundout</title>
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./base.css" />
   </head>
   <body>

@@ -2,7 +2,7 @@ import type { Root } from 'react-dom/client';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import App from '../../App';
 import { createHttpClients } from '../../src/api/createHttpClients';
-import { createAppDependencies } from '../../src/services/appDependencies';
+import { createAppDependencies, type AppDependencies } from '../../src/services/appDependencies';
 import { handleAppCommands } from './appCommands';
 import { createControlClient } from './controlClient';
 import type { PreviewOptions } from './previewOptions';
@@ -11,6 +11,13 @@ import { createSystemDirectories, eraseFiles } from './standIns/fileSystem/fileS
 import { eraseKeyValueStorage } from './standIns/keyValueStorage';
 import { createSimulatorMirror } from './standIns/simulatorMirror';
 import './app.css';
+
+declare global {
+  interface Window {
+    /** For browser tests and benchmarks that store or inspect records and files. */
+    appDependencies: AppDependencies;
+  }
+}
 
 const SUPPORT_EMAIL = 'support@example.com';
 
@@ -44,5 +51,6 @@ export async function renderApp(root: Root, options: PreviewOptions): Promise<vo
   const platformModules = createPlatformModules(options.os, simulator);
   const apiClients = createHttpClients(platformModules, appConfig);
   const dependencies = createAppDependencies({ platformModules, apiClients, appConfig });
+  window.appDependencies = dependencies;
   root.render(<App dependencies={dependencies} />);
 }

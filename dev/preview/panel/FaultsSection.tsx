@@ -36,7 +36,7 @@ export const FaultsSection = ({ state, updateState }: SectionProps) => {
         <TextField
           label="Log and upload faults apply to"
           value={state.faultyFileName ?? ''}
-          placeholder="Every file, or enter a name"
+          placeholder="Any file name"
           onCommit={fileName => updateState({ faultyFileName: fileName || null })}
         />
       </div>

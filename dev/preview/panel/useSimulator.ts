@@ -30,6 +30,10 @@ export function useSimulator(controlBaseUrl: string) {
     state,
     errorMessage,
     resetState: () => client.resetState().catch(showError),
-    updateState: (patch: SimulatorPatch) => client.updateState(patch).catch(showError),
+    updateState(patch: SimulatorPatch) {
+      // A controlled input would otherwise revert until the simulator's event arrives.
+      setState(current => current && { ...current, ...patch, devices: current.devices });
+      client.updateState(patch).catch(showError);
+    },
   };
 }

@@ -6,10 +6,12 @@ import { createPageNavigator } from './createPageNavigator';
 import { interceptNavigations } from './pageRequests';
 
 const FRAME_STYLE = { position: 'absolute', width: '100%', height: '100%', border: 0 } as const;
+const HIDDEN_FRAME_STYLE = { ...FRAME_STYLE, visibility: 'hidden' } as const;
 
 /** A cross-origin iframe reports no navigations, so this fetches each page and uses srcdoc. */
 export const WebView = ({ ref, ...props }: WebViewProps & RefAttributes<WebViewHandle>) => {
   const [frame, setFrame] = useState({ key: 0, html: '' });
+  const [loadedFrameKey, setLoadedFrameKey] = useState<number>();
   const propsRef = useRef(props);
   useEffect(() => {
     propsRef.current = props;
@@ -40,10 +42,15 @@ export const WebView = ({ ref, ...props }: WebViewProps & RefAttributes<WebViewH
           title="WebView"
           sandbox="allow-forms allow-modals allow-same-origin allow-scripts"
           srcDoc={frame.html}
-          style={FRAME_STYLE}
-          onLoad={({ currentTarget: { contentWindow } }) =>
-            contentWindow && interceptNavigations(contentWindow, pageNavigator.navigate)
-          }
+          // Until the page has loaded, a click would navigate without being intercepted.
+          style={loadedFrameKey === frame.key ? FRAME_STYLE : HIDDEN_FRAME_STYLE}
+          onLoad={event => {
+            interceptNavigations(
+              event.currentTarget.contentWindow as Window,
+              pageNavigator.navigate,
+            );
+            setLoadedFrameKey(frame.key);
+          }}
         />
       </View>
     </View>
