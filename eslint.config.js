@@ -20,6 +20,7 @@ const PHONE_ONLY_LIBRARIES = [
   'react-native-config',
   'react-native-device-info',
   'react-native-haptic-feedback',
+  'react-native-localize',
   'react-native-quick-crypto',
   'react-native-share',
   'react-native-video',

@@ -49,8 +49,49 @@ export const gradients: Record<DeviceFamily | 'disconnected', readonly [string, 
 export const typography = {
   title: { fontFamily: 'Figtree-ExtraBold', fontSize: 26, lineHeight: 32 },
   heading: { fontFamily: 'Figtree-Bold', fontSize: 20, lineHeight: 26 },
+  subheading: { fontFamily: 'Figtree-Bold', fontSize: 17, lineHeight: 22 },
   rowTitle: { fontFamily: 'Figtree-Bold', fontSize: 15, lineHeight: 22 },
   body: { fontFamily: 'Figtree-Medium', fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: 'Figtree-Medium', fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: 'Figtree-SemiBold', fontSize: 13, lineHeight: 18 },
   label: { fontFamily: 'Figtree-Bold', fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
+
+/** Colours that are the same in both themes. */
+export const fixedColors = {
+  white: '#FFFFFF',
+  black: '#000000',
+  onHeroMuted: '#D5E0F5',
+  onHeroAccent: '#7DD3FC',
+  onHeroTint: 'rgba(255, 255, 255, 0.16)',
+  onHeroSuccess: '#4ADE9B',
+  doNotFly: '#B91C1C',
+  progress: '#2F6FEF',
+  scrim: 'rgba(2, 6, 23, 0.6)',
+};
+
+export const artworkColors = { window: '#123A9E', stripe: '#60A5FA' };
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const radii = { control: 12, card: 16, hero: 20, round: 999 };
+
+export const sizes = { touchTarget: 44, button: 52, maxContentWidth: 720 };
+
+/** From this window width, cards are laid out as a grid. */
+export const WIDE_LAYOUT_MIN_WIDTH = 680;
+
+export const MOTION_DURATION_MS = 200;
+
+export const CARD_SHADOW = '0 2px 8px rgba(15, 23, 42, 0.05)';
+
+/** Red, amber and green mean status only, and always come with an icon or a word. */
+export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
+
+export const TONE_COLORS: Record<Tone, { text: keyof ThemeColors; tint: keyof ThemeColors }> = {
+  neutral: { text: 'textMuted', tint: 'neutralTint' },
+  accent: { text: 'accent', tint: 'accentTint' },
+  success: { text: 'success', tint: 'successTint' },
+  warning: { text: 'warning', tint: 'warningTint' },
+  danger: { text: 'danger', tint: 'dangerTint' },
+};

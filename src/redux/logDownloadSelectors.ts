@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sumSizeBytes } from '../lib/collections';
 import { getLogKey } from '../lib/logIdentity';
+import type { RemoteLog } from '../types/logs';
+import { selectRememberedLogKeys, selectStoredLogKeys } from './logSelectors';
 import type { RootState } from './store';
 
 export const selectLogDownloadRun = (state: RootState, deviceId: string) =>
   state.logDownloads.run?.deviceId === deviceId ? state.logDownloads.run : null;
 
-export const selectIsDownloadingLogs = (state: RootState) =>
-  state.logDownloads.run?.status === 'running' || state.logDownloads.run?.status === 'cancelling';
-
-export const selectRequestedLogKeys = createSelector(
+const selectRequestedLogKeys = createSelector(
   [(state: RootState, deviceId: string) => selectLogDownloadRun(state, deviceId)?.logs],
   (logs = []) => new Set(logs.map(getLogKey)),
 );
@@ -26,6 +26,7 @@ export const selectLogDownloadSummary = createSelector([selectLogDownloadRun], r
   );
   return {
     status: run.status,
+    isActive: run.status === 'running' || run.status === 'cancelling',
     totalCount: run.logs.length,
     settledCount: outcomes.length,
     savedCount: outcomes.filter(outcome => outcome.status === 'saved').length,
@@ -35,3 +36,42 @@ export const selectLogDownloadSummary = createSelector([selectLogDownloadRun], r
 });
 
 export type LogDownloadSummary = NonNullable<ReturnType<typeof selectLogDownloadSummary>>;
+
+export const selectLogDownloadOutcome = (state: RootState, deviceId: string, logKey: string) =>
+  selectLogDownloadRun(state, deviceId)?.outcomes[logKey];
+
+export type RemoteLogStatus = 'new' | 'waiting' | 'saved' | 'duplicate' | 'failed' | 'none';
+
+export function selectRemoteLogStatus(
+  state: RootState,
+  deviceId: string,
+  log: RemoteLog,
+): RemoteLogStatus {
+  const logKey = getLogKey(log);
+  const run = selectLogDownloadRun(state, deviceId);
+  const outcome = run?.outcomes[logKey];
+  if (outcome) {
+    return outcome.status;
+  }
+  if (run?.status === 'running' && selectRequestedLogKeys(state, deviceId).has(logKey)) {
+    return 'waiting';
+  }
+  if (selectStoredLogKeys(state, deviceId).has(logKey)) {
+    // An undated log can be a new one under an old name and size.
+    return log.recordedAt ? 'duplicate' : 'none';
+  }
+  return selectRememberedLogKeys(state, deviceId).has(logKey) ? 'none' : 'new';
+}
+
+const selectRunBytes = createSelector([(state: RootState) => state.logDownloads.run], run => ({
+  totalBytes: sumSizeBytes(run?.logs ?? []),
+  settledBytes: sumSizeBytes(run?.logs.filter(log => run.outcomes[getLogKey(log)]) ?? []),
+}));
+
+/** The share of the run's bytes that is done, from 0 to 1. */
+export function selectLogDownloadFraction(state: RootState): number {
+  const { run, progress } = state.logDownloads;
+  const { settledBytes, totalBytes } = selectRunBytes(state);
+  const currentBytes = progress && !run?.outcomes[progress.logKey] ? progress.transferredBytes : 0;
+  return (settledBytes + currentBytes) / Math.max(totalBytes, 1);
+}

@@ -52,3 +52,17 @@ export const selectNewLogs = createSelector(
       return !storedKeys.has(logKey) && !rememberedKeys.has(logKey);
     }),
 );
+
+const selectUnsentLogFiles = createSelector([selectLogFiles], logFiles =>
+  logFiles.filter(({ uploadState }) => uploadState !== 'none' && uploadState !== 'uploaded'),
+);
+
+/** For one device, or without `deviceId` for all. A log that is being sent counts as queued. */
+export const selectUploadCounts = createSelector(
+  [selectUnsentLogFiles, (_state: RootState, deviceId?: string) => deviceId],
+  (unsentLogFiles, deviceId) => {
+    const logFiles = unsentLogFiles.filter(logFile => !deviceId || logFile.deviceId === deviceId);
+    const failedCount = logFiles.filter(logFile => logFile.uploadState === 'failed').length;
+    return { queuedCount: logFiles.length - failedCount, failedCount };
+  },
+);

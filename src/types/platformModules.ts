@@ -84,6 +84,8 @@ export interface PlatformModules {
   keepAwake: Pick<typeof KeepAwakeLibrary, 'activateKeepAwake' | 'deactivateKeepAwake'>;
   keyValueStorage: KeyValueStorageModule;
   linking: Pick<Linking, 'openSettings' | 'openURL' | 'sendIntent'>;
+  /** From react-native-localize. Hermes' Intl does not know the phone's clock setting. */
+  localize: { getLocales(): { languageTag: string }[]; uses24HourClock(): boolean };
   netInfo: NetInfoModule;
   share: Pick<typeof Share, 'open'>;
   /** Null on iOS, which routes the Wi-Fi subnet over Wi-Fi by itself. */

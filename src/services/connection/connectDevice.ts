@@ -9,13 +9,15 @@ import { commitRecordChanges } from '../commitRecordChanges';
 import { waitForDuration } from '../runtime/timeouts';
 import { readDeviceIdentity, recordFailedProbe } from './probeDevice';
 
-export type ConnectFailureCause = 'noWifi' | 'mobileData' | 'otherWifi' | 'vpn';
+type ConnectFailureCause = 'noWifi' | 'mobileData' | 'otherWifi' | 'vpn';
 
-export type ConnectResult =
-  | { outcome: 'connected'; deviceId: string }
+export type ConnectFailure =
   | { outcome: 'wrongModel'; model: string }
   | { outcome: 'notConnected'; cause: ConnectFailureCause }
-  | { outcome: 'installInProgress' };
+  | { outcome: 'installInProgress' }
+  | { outcome: 'saveFailed' };
+
+type ConnectResult = ConnectFailure | { outcome: 'connected'; deviceId: string };
 
 const probeWithRetry =
   (): AppThunk<Promise<DeviceIdentity>> =>
@@ -73,7 +75,7 @@ const saveDevice =
     return (selectDeviceByIdentity(getState(), identity) ?? newDevice).id;
   };
 
-/** Probes for a device of `family` and saves it. Rejects only if it could not be saved. */
+/** Probes for a device of `family` and saves it. */
 export const connectDevice =
   (family: DeviceFamily): AppThunk<Promise<ConnectResult>> =>
   async dispatch => {
@@ -90,5 +92,9 @@ export const connectDevice =
     if (identity.model !== family) {
       return { outcome: 'wrongModel', model: identity.model };
     }
-    return { outcome: 'connected', deviceId: await dispatch(saveDevice(family, identity)) };
+    try {
+      return { outcome: 'connected', deviceId: await dispatch(saveDevice(family, identity)) };
+    } catch {
+      return { outcome: 'saveFailed' };
+    }
   };

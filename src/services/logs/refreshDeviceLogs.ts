@@ -1,7 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from '../../constants/timeouts';
 import { getErrorCode } from '../../lib/AppError';
 import { deviceLogsChanged } from '../../redux/deviceLogsSlice';
-import type { Device } from '../../types/devices';
+import { selectDevice } from '../../redux/deviceSelectors';
 import type { AppThunk } from '../appDependencies';
 import { confirmDeviceIdentity } from '../connection/probeDevice';
 import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
@@ -9,10 +9,13 @@ import { pruneLogKeys } from './rememberLogKeys';
 
 /** Reads the device's log listing. A failure goes to the store and keeps the previous listing. */
 export const refreshDeviceLogs =
-  (device: Device): AppThunk =>
-  (dispatch, _getState, { deviceClient, deviceQueue, runWithTimeout, tasks }) =>
-    tasks.runOnce(`refreshDeviceLogs:${device.id}`, async () => {
-      const deviceId = device.id;
+  (deviceId: string): AppThunk =>
+  (dispatch, getState, { deviceClient, deviceQueue, runWithTimeout, tasks }) =>
+    tasks.runOnce(`refreshDeviceLogs:${deviceId}`, async () => {
+      const device = selectDevice(getState(), deviceId);
+      if (!device) {
+        return;
+      }
       dispatch(deviceLogsChanged({ deviceId, isLoading: true, errorCode: null }));
       try {
         // Until the stored logs are loaded, every listed log would look new.

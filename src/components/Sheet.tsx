@@ -1,0 +1,100 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, spacing } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import { useBackButton } from '../hooks/useBackButton';
+import { IconButton } from './IconButton';
+import { Column } from './Screen';
+import { Text } from './Text';
+
+// The library's own parts are accessibility elements with English labels. The sheet has a Close button.
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <View aria-hidden pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />
+  </View>
+);
+
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={[style, styles.background, { backgroundColor: useTheme().colors.card }]} />
+);
+
+const Handle = () => (
+  <View style={[styles.handle, { backgroundColor: useTheme().colors.border }]} />
+);
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** A bottom sheet of rows. It renders outside the navigator, and holds no text inputs. */
+export const Sheet = ({ title, isOpen, onClose, children }: PropsWithChildren<SheetProps>) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  useBackButton(isOpen, onClose);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    const sheet = sheetRef.current;
+    sheet?.present();
+    return () => sheet?.dismiss();
+  }, [isOpen]);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      topInset={insets.top}
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView>
+        <Column
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              color="textMuted"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+};
+
+const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
+  handle: { alignSelf: 'center', borderRadius: 2, height: 4, marginTop: spacing.sm, width: 40 },
+  content: { gap: 0, paddingTop: spacing.xs },
+  header: { alignItems: 'center', flexDirection: 'row', marginRight: -spacing.md },
+  title: { flex: 1 },
+});

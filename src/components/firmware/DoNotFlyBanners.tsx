@@ -1,0 +1,1 @@
+export const DoNotFlyBanners = (_props: { deviceId?: string }) => null;

@@ -1,0 +1,1 @@
+export const UpdateBadge = (_props: { deviceId: string }) => null;

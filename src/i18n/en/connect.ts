@@ -1,0 +1,36 @@
+export const connect = {
+  title: 'Connect',
+  networkLabel: 'Look for a network named',
+  steps: {
+    powerOn: 'Power the device on',
+    powerOnHint: 'Give it a moment to start its Wi-Fi.',
+    join: 'Join its network in Settings',
+    joinHint: {
+      android: 'If your phone says there is no internet, choose to stay connected.',
+      ios: 'Open Settings, tap Wi-Fi and choose it. “No Internet Connection” is normal.',
+    },
+    check: 'Come back and check',
+  },
+  openWifiSettings: 'Open Wi-Fi settings',
+  openWifiSettingsFailed: 'Open Wi-Fi from your phone’s Settings app.',
+  openAppSettings: 'Open app settings',
+  aboutDevice: 'About this device',
+  check: 'Check connection',
+  checking: 'Checking…',
+  notConnected: 'Not connected to a device network',
+  causes: {
+    noWifi: 'Your phone is not on Wi-Fi. Join the device’s network, then try again.',
+    mobileData: 'Your phone is on mobile data. Join the device’s Wi-Fi, then try again.',
+    otherWifi: 'Check that your phone is on {{network}}, and turn off any VPN.',
+    vpn: 'A VPN is on and can hide the device. Turn it off, then try again.',
+  },
+  localNetworkHint: 'Already on the device’s Wi-Fi? Allow Local Network for Roundout in Settings.',
+  wrongModel: 'This device is model {{model}}',
+  wrongModelMessage: 'You chose {{chosenModel}}. Switch, or join the other device’s Wi-Fi.',
+  unsupportedModelMessage:
+    'This version of Roundout does not support it. Update the app, or contact support.',
+  switchModel: 'Switch to {{model}}',
+  installInProgressMessage: 'Wait for it to finish, then connect another device.',
+  saveFailed: 'Could not save this device',
+  saveFailedMessage: 'Free some storage on your phone, then try again.',
+} as const;

@@ -1,0 +1,48 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../hooks/useRedux';
+import { selectLaunchStatus } from '../redux/launchSlice';
+import { ErrorScreen } from '../screens/ErrorScreen';
+import { launchApp } from '../services/lifecycle/launchApp';
+import { RootNavigator } from './RootNavigator';
+
+const RecoveryScreen = ({ resetErrorBoundary }: FallbackProps) => {
+  const { t } = useTranslation();
+  return (
+    <ErrorScreen
+      title={t('common.renderFailed.title')}
+      message={t('common.renderFailed.message')}
+      action={{ label: t('common.renderFailed.action'), onPress: () => resetErrorBoundary() }}
+    />
+  );
+};
+
+/** Shows the navigator once the first records are loaded. The store outlives a render error. */
+export const AppRoot = () => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isLoading = useAppSelector(state => selectLaunchStatus(state) === 'loading');
+  const hasFailed = useAppSelector(state => selectLaunchStatus(state) === 'failed');
+
+  if (isLoading) {
+    // The native window has the launch screen's background.
+    return null;
+  }
+  if (hasFailed) {
+    return (
+      <ErrorScreen
+        title={t('common.launchFailed.title')}
+        message={t('common.launchFailed.message')}
+        action={{ label: t('common.retry'), onPress: () => dispatch(launchApp()) }}
+      />
+    );
+  }
+  return (
+    <ErrorBoundary FallbackComponent={RecoveryScreen}>
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
+    </ErrorBoundary>
+  );
+};

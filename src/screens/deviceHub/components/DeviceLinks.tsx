@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { useAppSelector } from '../../../hooks/useRedux';
+import { useShowLocalLogs } from '../../../hooks/useShowLocalLogs';
+import { selectDeviceLogFiles } from '../../../redux/logSelectors';
+import type { Device } from '../../../types/devices';
+
+/** What is available without a connection. */
+export const DeviceLinks = ({ device }: { device: Device }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showLocalLogs = useShowLocalLogs(device.id);
+  const logCount = useAppSelector(state => selectDeviceLogFiles(state, device.id).length);
+
+  return (
+    <RowCard>
+      {logCount > 0 && (
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('deviceHub.savedLogs')}
+          subtitle={t('deviceHub.savedLogsSubtitle', { count: logCount })}
+          onPress={showLocalLogs}
+        />
+      )}
+      <ListRow
+        icon="chatbubble-ellipses-outline"
+        title={t('deviceHub.reportProblem')}
+        onPress={() => navigation.navigate('SendToSupport', { problemDeviceId: device.id })}
+      />
+      <ListRow
+        icon="time-outline"
+        title={t('deviceHub.updateHistory')}
+        onPress={() => navigation.navigate('UpdateHistory', { deviceId: device.id })}
+      />
+      <ListRow
+        icon="information-circle-outline"
+        title={t('deviceHub.aboutDevice')}
+        onPress={() => navigation.navigate('AboutDevice', { family: device.family })}
+      />
+    </RowCard>
+  );
+};

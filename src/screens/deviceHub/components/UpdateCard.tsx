@@ -1,0 +1,1 @@
+export const UpdateCard = (_props: { deviceId: string }) => null;
