@@ -52,7 +52,8 @@ export class SimulatedDevice {
   serial: string;
   firmwareVersion: string;
   logs: SimulatedLog[] = [];
-  audioOutput = 'bluetooth';
+  audioOutput: 'bluetooth' | 'wired' = 'bluetooth';
+  enabledReminders = ['Gear', 'GUMPS check', 'Flaps', 'Gear reminder 1', 'Gear reminder 2'];
   isRestarting = false;
   /** Each restart replaces the device's Wi-Fi network. */
   restartCount = 0;
