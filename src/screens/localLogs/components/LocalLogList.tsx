@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { GroupedList } from '../../../components/GroupedList';
+import { describeLogSource } from '../../../components/logs/logDescriptions';
+import { ScrollContent } from '../../../components/Screen';
+import type { DeviceLogGroup } from '../../../redux/localLogSelectors';
+import type { LogFile } from '../../../types/logs';
+import { LocalLogRow, type SelectionModeProps } from './LocalLogRow';
+
+const getLogFileId = (logFile: LogFile) => logFile.id;
+
+/** The stored logs by device, or the empty state. */
+export const LocalLogList = (props: SelectionModeProps & { groups: DeviceLogGroup[] }) => {
+  const { groups, selection, isSelecting, onStartSelecting } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  const listGroups = useMemo(
+    () =>
+      groups.map(({ deviceId, device, logFiles }) => ({
+        key: deviceId,
+        title: describeLogSource(device),
+        items: logFiles,
+      })),
+    [groups],
+  );
+  const renderRow = useCallback(
+    (logFile: LogFile) => (
+      <LocalLogRow
+        logFile={logFile}
+        selection={selection}
+        isSelecting={isSelecting}
+        onStartSelecting={onStartSelecting}
+      />
+    ),
+    [isSelecting, onStartSelecting, selection],
+  );
+
+  if (groups.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="documents-outline"
+          title={t('localLogs.emptyTitle')}
+          action={{
+            label: t('localLogs.connectDevice'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+          }}
+        />
+      </ScrollContent>
+    );
+  }
+  return <GroupedList groups={listGroups} getKey={getLogFileId} renderRow={renderRow} />;
+};

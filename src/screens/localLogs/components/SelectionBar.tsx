@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { ActionBar } from '../../../components/Screen';
+import { spacing } from '../../../constants/theme';
+import { useSelectedKeys, type Selection } from '../../../hooks/useSelection';
+import type { LogFile } from '../../../types/logs';
+
+interface SelectionBarProps {
+  /** The logs that the filter shows. An action never touches a log that it hides. */
+  logFiles: LogFile[];
+  selection: Selection;
+  onDelete: (logFiles: LogFile[]) => void;
+}
+
+export const SelectionBar = ({ logFiles, selection, onDelete }: SelectionBarProps) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const logFilesById = useMemo(() => new Map(logFiles.map(log => [log.id, log])), [logFiles]);
+  const selectedLogs = [...useSelectedKeys(selection)].flatMap(id => logFilesById.get(id) ?? []);
+  const count = selectedLogs.length;
+
+  const sendSelection = () =>
+    navigation.navigate('SendToSupport', { logFileIds: selectedLogs.map(log => log.id) });
+
+  return (
+    <ActionBar>
+      <View style={styles.actions}>
+        <IconButton
+          isFilled
+          icon="trash-outline"
+          color="danger"
+          label={t('localLogs.delete')}
+          isDisabled={count === 0}
+          onPress={() => onDelete(selectedLogs)}
+        />
+        <Button
+          label={count > 0 ? t('localLogs.send', { count }) : t('localLogs.selectPrompt')}
+          isDisabled={count === 0}
+          onPress={sendSelection}
+          style={styles.send}
+        />
+      </View>
+    </ActionBar>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  send: { flex: 1 },
+});
