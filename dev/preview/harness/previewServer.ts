@@ -1,10 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { build, createServer, preview, type ResolvedServerUrls } from 'vite';
+import type { ResolvedServerUrls } from 'vite';
 import { LOOPBACK_ADDRESS } from '../loopback';
 
 const configFile = path.join(__dirname, '../vite.config.mts');
+
+/** For a static import, tsx would rewrite Vite, and with it the code that Vite emits into a build. */
+const importVite = () => import('vite');
 
 export interface PreviewServer {
   /** An origin, with no trailing slash. */
@@ -18,6 +21,7 @@ function getOrigin(resolvedUrls: ResolvedServerUrls | null): string {
 
 /** Serves the sources with hot reloading. */
 export async function startDevelopmentPreview(port: number): Promise<PreviewServer> {
+  const { createServer } = await importVite();
   const server = await createServer({
     configFile,
     // Servers that shared this directory would replace each other's optimized dependencies.
@@ -30,6 +34,7 @@ export async function startDevelopmentPreview(port: number): Promise<PreviewServ
 
 /** Builds into a temporary directory and serves it on a free port. `close` deletes the build. */
 export async function startProductionPreview(): Promise<PreviewServer> {
+  const { build, preview } = await importVite();
   const outDir = await mkdtemp(path.join(tmpdir(), 'roundout-preview-'));
   const deleteBuild = () => rm(outDir, { recursive: true, force: true });
   try {
