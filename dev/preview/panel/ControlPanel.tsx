@@ -23,7 +23,7 @@ export const ControlPanel = ({ controlBaseUrl }: { controlBaseUrl: string }) => 
         <img src={appIconUrl} alt="" width={44} height={44} />
         <div>
           <h1>Simulator</h1>
-          <p className="caption">The devices, networks and vendor around Roundout</p>
+          <p className="caption">Devices, networks and the vendor</p>
         </div>
         <div className="panel-actions">
           <Button icon="power-outline" label="Restart app" onClick={requestAppRestart} />

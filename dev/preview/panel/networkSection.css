@@ -54,6 +54,7 @@
   display: flex;
   align-items: center;
   gap: 8px;
+  min-height: 36px;
   font-family: 'Figtree-SemiBold';
   cursor: pointer;
 }

@@ -2,7 +2,7 @@
   position: relative;
   flex: 0 0 clamp(460px, 38%, 720px);
   overflow: clip;
-  background: light-dark(#dce3ef, #060b14);
+  background: light-dark(#dce3ef, #232f47);
 }
 
 .phone {
