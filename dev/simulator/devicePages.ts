@@ -76,19 +76,19 @@ function renderValues(values: Record<string, string>): string {
 function renderSettingsForm({ audioOutput, enabledReminders, family }: SimulatedDevice): string {
   const renderInput = (attributes: string, label: string, isChecked: boolean) =>
     `<label><input ${attributes}${isChecked ? ' checked' : ''}>${label}</label>`;
-  const reminders = (family === 'radar400' ? ANNUNCIATOR_REMINDERS : ANNOUNCER_REMINDERS).map(
-    name =>
-      renderInput(
-        `type="checkbox" name="reminder" value="${name}"`,
-        name,
-        enabledReminders.includes(name),
-      ),
+  const isAnnunciator = family === 'radar400';
+  const reminders = (isAnnunciator ? ANNUNCIATOR_REMINDERS : ANNOUNCER_REMINDERS).map(name =>
+    renderInput(
+      `type="checkbox" name="reminder" value="${name}"`,
+      name,
+      enabledReminders.includes(name),
+    ),
   );
   const outputs = Object.entries(AUDIO_OUTPUTS).map(([value, label]) =>
     renderInput(`type="radio" name="audioOutput" value="${value}"`, label, audioOutput === value),
   );
   return `<form method="post" action="${PAGE_PATHS.status}">
-<h2>Reminders</h2><div class="card columns">${reminders.join('')}</div>
+<h2>Reminders</h2><div class="card${isAnnunciator ? '' : ' columns'}">${reminders.join('')}</div>
 <h2>Audio output</h2><div class="card columns">${outputs.join('')}</div>
 <button>Save settings</button>
 </form>`;

@@ -9,3 +9,8 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+// React Navigation's stack reads this deprecated export, which would warn once in every test file.
+const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+void require('react-native').InteractionManager;
+warnSpy.mockRestore();
