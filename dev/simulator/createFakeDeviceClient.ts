@@ -5,29 +5,21 @@ import {
   parseLogListing,
   parseVersionReport,
 } from '../../src/api/deviceProtocol';
-import type { DeviceClient, RequestOptions } from '../../src/types/apiClients';
+import type { DeviceClient } from '../../src/types/apiClients';
 import {
-  convertConnectionError,
   createFileReceiver,
+  createRequestSenders,
   prepareUpload,
-  readResponseBody,
   type TransferFiles,
 } from './inProcessTransport';
 import type { SimulatedDevice } from './SimulatedDevice';
-import type { Exchange, SimulatedWorld } from './SimulatedWorld';
-
-type ResponseFactory = Exchange<SimulatedDevice, unknown>['createResponse'];
+import type { SimulatedWorld } from './SimulatedWorld';
 
 /** Reaches the joined device in process, so it works under fake timers. */
 export function createFakeDeviceClient(world: SimulatedWorld, files: TransferFiles): DeviceClient {
-  const runExchange = <Result>(exchange: Exchange<SimulatedDevice, Result>) =>
-    convertConnectionError(world.runDeviceExchange(exchange), exchange.signal);
-
-  const requestBody = (
-    requestLine: string,
-    { signal }: RequestOptions,
-    createResponse: ResponseFactory,
-  ) => runExchange({ requestLine, signal, createResponse, sendResponse: readResponseBody });
+  const { requestBody, runExchange } = createRequestSenders<SimulatedDevice>(exchange =>
+    world.runDeviceExchange(exchange),
+  );
 
   return {
     probeDevice: async options =>

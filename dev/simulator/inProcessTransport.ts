@@ -1,12 +1,13 @@
 // What the in-process clients share: they read a `SimulatedResponse` as the HTTP clients read theirs.
 import { AppError } from '../../src/lib/AppError';
-import type { DownloadResult, TransferOptions } from '../../src/types/apiClients';
+import type { DownloadResult, RequestOptions, TransferOptions } from '../../src/types/apiClients';
 import {
   ConnectionClosedError,
   type SimulatedConnection,
   type UploadStream,
 } from './SimulatedConnection';
 import type { SimulatedResponse } from './simulatedResponse';
+import type { Exchange } from './SimulatedWorld';
 
 /** The phone's files, by absolute path. */
 export interface TransferFiles {
@@ -22,7 +23,7 @@ function assertSuccessStatus({ statusCode }: SimulatedResponse): void {
   }
 }
 
-export async function convertConnectionError<Result>(
+async function convertConnectionError<Result>(
   exchange: Promise<Result>,
   signal: AbortSignal,
 ): Promise<Result> {
@@ -39,7 +40,7 @@ export async function convertConnectionError<Result>(
 }
 
 /** Like axios, this resolves to the text of a body that is not JSON. */
-export async function readResponseBody(
+async function readResponseBody(
   response: SimulatedResponse,
   connection: SimulatedConnection,
 ): Promise<unknown> {
@@ -50,6 +51,22 @@ export async function readResponseBody(
   });
   const text = Buffer.concat(chunks).toString();
   return response.contentType === 'application/json' ? JSON.parse(text) : text;
+}
+
+/** Returns the functions that send a request to one server and reject with `AppError`. */
+export function createRequestSenders<Server>(
+  runWorldExchange: <Result>(exchange: Exchange<Server, Result>) => Promise<Result>,
+) {
+  const runExchange = <Result>(exchange: Exchange<Server, Result>) =>
+    convertConnectionError(runWorldExchange(exchange), exchange.signal);
+
+  const requestBody = (
+    requestLine: string,
+    { signal }: RequestOptions,
+    createResponse: Exchange<Server, unknown>['createResponse'],
+  ) => runExchange({ requestLine, signal, createResponse, sendResponse: readResponseBody });
+
+  return { requestBody, runExchange };
 }
 
 /** As on Android, an interrupted download leaves a partial file. */

@@ -1,12 +1,11 @@
 import { createFakeDeviceClient } from '../../dev/simulator/createFakeDeviceClient';
 import {
-  convertConnectionError,
   createFileReceiver,
+  createRequestSenders,
   prepareUpload,
-  readResponseBody,
   type TransferFiles,
 } from '../../dev/simulator/inProcessTransport';
-import type { Exchange, SimulatedWorld } from '../../dev/simulator/SimulatedWorld';
+import type { SimulatedWorld } from '../../dev/simulator/SimulatedWorld';
 import {
   HEALTH_STATUS_CODE,
   parseManifest,
@@ -15,10 +14,8 @@ import {
   VENDOR_PATHS,
 } from '../../src/api/vendorProtocol';
 import { AppError } from '../../src/lib/AppError';
-import type { ApiClients, RequestOptions } from '../../src/types/apiClients';
+import type { ApiClients } from '../../src/types/apiClients';
 import type { SimulatedVendor } from './SimulatedVendor';
-
-type ResponseFactory = Exchange<SimulatedVendor, unknown>['createResponse'];
 
 /** Clients that reach the world in process, so they work under fake timers. */
 export function createFakeApiClients(
@@ -26,14 +23,9 @@ export function createFakeApiClients(
   files: TransferFiles,
   vendorApiBaseUrl: string,
 ): ApiClients {
-  const runExchange = <Result>(exchange: Exchange<SimulatedVendor, Result>) =>
-    convertConnectionError(world.runVendorExchange(exchange), exchange.signal);
-
-  const requestBody = (
-    requestLine: string,
-    { signal }: RequestOptions,
-    createResponse: ResponseFactory,
-  ) => runExchange({ requestLine, signal, createResponse, sendResponse: readResponseBody });
+  const { requestBody, runExchange } = createRequestSenders<SimulatedVendor>(exchange =>
+    world.runVendorExchange(exchange),
+  );
 
   return {
     deviceClient: createFakeDeviceClient(world, files),
