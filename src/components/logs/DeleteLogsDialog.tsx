@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../context/ToastContext';
-import { useAppDispatch } from '../../hooks/useRedux';
+import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { sumSizeBytes } from '../../lib/collections';
 import { formatSize } from '../../lib/formatting';
+import type { ListedLog } from '../../redux/localLogSelectors';
+import { selectQueuedFileIds } from '../../redux/uploadSelectors';
 import { deleteLogs } from '../../services/logs/deleteLogs';
-import type { LogFile } from '../../types/logs';
 import { Dialog } from '../Dialog';
 import { Text } from '../Text';
 
 interface DeleteLogsDialogProps {
-  logFiles: LogFile[];
+  logFiles: ListedLog[];
   onDeleted: () => void;
   onCancel: () => void;
 }
@@ -19,9 +20,8 @@ export const DeleteLogsDialog = ({ logFiles, onDeleted, onCancel }: DeleteLogsDi
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const count = logFiles.length;
-  const queuedCount = logFiles.filter(
-    ({ uploadState }) => uploadState === 'queued' || uploadState === 'uploading',
-  ).length;
+  const queuedFileIds = useAppSelector(selectQueuedFileIds);
+  const queuedCount = logFiles.filter(logFile => queuedFileIds.has(logFile.id)).length;
 
   const confirmDeletion = async () => {
     await dispatch(deleteLogs(logFiles.map(logFile => logFile.id)));

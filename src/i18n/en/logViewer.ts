@@ -1,1 +1,20 @@
-export const logViewer = {} as const;
+export const logViewer = {
+  device: 'Device',
+  type: 'Type',
+  size: 'Size',
+  recorded: 'Recorded',
+  downloaded: 'Downloaded',
+  support: 'Support',
+  send: 'Send to support',
+  pagePosition: 'Page {{position, number}} of {{total, number}}',
+  jumpToStart: 'Jump to the start',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
+  jumpToEnd: 'Jump to the end',
+  binary: {
+    title: 'This file cannot be previewed',
+    message: 'It holds binary data. You can still share it or send it to support.',
+  },
+  empty: { title: 'This log is empty', message: 'The device wrote nothing to it.' },
+  readFailed: 'Could not read this log',
+} as const;

@@ -5,6 +5,8 @@ import { selectLogFile } from '../../redux/logSelectors';
 import type { AppThunk } from '../appDependencies';
 import { commitRecordChanges } from '../commitRecordChanges';
 import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
+import { deleteShareCopies } from '../sharing/shareCopies';
+import { applyQueueChange } from '../uploads/uploadLifecycle';
 import { rememberLogKeys } from './rememberLogKeys';
 
 const DELETE_CONCURRENCY = 8;
@@ -23,6 +25,8 @@ export const deleteLogs =
       ),
     );
     await dispatch(commitRecordChanges(() => ({ remove: { logFile: logFileIds } })));
+    await dispatch(applyQueueChange());
+    await dispatch(deleteShareCopies(logFileIds));
 
     const runLimited = pLimit(DELETE_CONCURRENCY);
     await Promise.all(

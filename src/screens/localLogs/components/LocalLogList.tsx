@@ -5,11 +5,10 @@ import { EmptyState } from '../../../components/EmptyState';
 import { GroupedList } from '../../../components/GroupedList';
 import { describeLogSource } from '../../../components/logs/logDescriptions';
 import { ScrollContent } from '../../../components/Screen';
-import type { DeviceLogGroup } from '../../../redux/localLogSelectors';
-import type { LogFile } from '../../../types/logs';
+import type { DeviceLogGroup, ListedLog } from '../../../redux/localLogSelectors';
 import { LocalLogRow, type SelectionModeProps } from './LocalLogRow';
 
-const getLogFileId = (logFile: LogFile) => logFile.id;
+const getLogFileId = (logFile: ListedLog) => logFile.id;
 
 /** The stored logs by device, or the empty state. */
 export const LocalLogList = (props: SelectionModeProps & { groups: DeviceLogGroup[] }) => {
@@ -27,7 +26,7 @@ export const LocalLogList = (props: SelectionModeProps & { groups: DeviceLogGrou
     [groups],
   );
   const renderRow = useCallback(
-    (logFile: LogFile) => (
+    (logFile: ListedLog) => (
       <LocalLogRow
         logFile={logFile}
         selection={selection}

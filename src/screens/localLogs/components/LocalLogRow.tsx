@@ -5,9 +5,11 @@ import { ListRow } from '../../../components/ListRow';
 import { UploadBadge } from '../../../components/logs/UploadBadge';
 import { SelectionMark } from '../../../components/SelectionMark';
 import { useDateFormatter } from '../../../context/DateFormatterContext';
+import { useAppSelector } from '../../../hooks/useRedux';
 import { useIsSelected, type Selection } from '../../../hooks/useSelection';
 import { capitalizeText, formatSize, joinDetails } from '../../../lib/formatting';
-import type { LogFile } from '../../../types/logs';
+import type { ListedLog } from '../../../redux/localLogSelectors';
+import { selectLogFile } from '../../../redux/logSelectors';
 
 export interface SelectionModeProps {
   selection: Selection;
@@ -16,12 +18,13 @@ export interface SelectionModeProps {
 }
 
 /** Opens the log, or toggles it while the list is in selection mode. */
-export const LocalLogRow = memo((props: SelectionModeProps & { logFile: LogFile }) => {
+export const LocalLogRow = memo((props: SelectionModeProps & { logFile: ListedLog }) => {
   const { logFile, selection, isSelecting, onStartSelecting } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useDateFormatter();
   const isSelected = useIsSelected(selection, logFile.id);
+  const uploadState = useAppSelector(state => selectLogFile(state, logFile.id)?.uploadState);
 
   const selectLog = () => {
     selection.toggleKey(logFile.id);
@@ -40,7 +43,7 @@ export const LocalLogRow = memo((props: SelectionModeProps & { logFile: LogFile 
         formatSize(logFile.sizeBytes),
         logFile.recordedAt ? formatDateTime(logFile.recordedAt) : t('common.noDate'),
       )}
-      accessory={<UploadBadge uploadState={logFile.uploadState} />}
+      accessory={uploadState && <UploadBadge uploadState={uploadState} />}
       trailing={isSelecting ? null : undefined}
       onPress={isSelecting ? selectLog : openLog}
       onLongPress={selectLog}

@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { ShareLogsButton } from '../../../components/logs/ShareLogsButton';
 import { ActionBar } from '../../../components/Screen';
 import { spacing } from '../../../constants/theme';
 import { useSelectedKeys, type Selection } from '../../../hooks/useSelection';
-import type { LogFile } from '../../../types/logs';
+import type { ListedLog } from '../../../redux/localLogSelectors';
 
 interface SelectionBarProps {
   /** The logs that the filter shows. An action never touches a log that it hides. */
-  logFiles: LogFile[];
+  logFiles: ListedLog[];
   selection: Selection;
-  onDelete: (logFiles: LogFile[]) => void;
+  onDelete: (logFiles: ListedLog[]) => void;
 }
 
 export const SelectionBar = ({ logFiles, selection, onDelete }: SelectionBarProps) => {
@@ -21,10 +22,10 @@ export const SelectionBar = ({ logFiles, selection, onDelete }: SelectionBarProp
   const navigation = useNavigation();
   const logFilesById = useMemo(() => new Map(logFiles.map(log => [log.id, log])), [logFiles]);
   const selectedLogs = [...useSelectedKeys(selection)].flatMap(id => logFilesById.get(id) ?? []);
+  const logFileIds = selectedLogs.map(log => log.id);
   const count = selectedLogs.length;
 
-  const sendSelection = () =>
-    navigation.navigate('SendToSupport', { logFileIds: selectedLogs.map(log => log.id) });
+  const sendSelection = () => navigation.navigate('SendToSupport', { logFileIds });
 
   return (
     <ActionBar>
@@ -37,6 +38,7 @@ export const SelectionBar = ({ logFiles, selection, onDelete }: SelectionBarProp
           isDisabled={count === 0}
           onPress={() => onDelete(selectedLogs)}
         />
+        <ShareLogsButton isFilled logFileIds={logFileIds} />
         <Button
           label={count > 0 ? t('localLogs.send', { count }) : t('localLogs.selectPrompt')}
           isDisabled={count === 0}

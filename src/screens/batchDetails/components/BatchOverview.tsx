@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Card, RowCard } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { BATCH_APPEARANCE } from '../../../components/logs/batchAppearance';
+import { ReferenceCode } from '../../../components/logs/ReferenceCode';
+import { Text, useColor } from '../../../components/Text';
+import { radii, spacing, TONE_COLORS } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAppSelector } from '../../../hooks/useRedux';
+import type { BatchSummary } from '../../../redux/uploadSelectors';
+import { selectUploadPauseReason } from '../../../redux/uploadsSlice';
+
+const PauseBanner = () => {
+  const { t } = useTranslation();
+  const pauseReason = useAppSelector(selectUploadPauseReason);
+  if (pauseReason === 'storageFailed') {
+    const message = t('support.batch.storageFailed');
+    return <Banner tone="danger" title={t('errors.storageFailed')} message={message} />;
+  }
+  return (
+    pauseReason && (
+      <Banner tone="warning" icon="cloud-offline-outline" title={t('common.internetNeeded')} />
+    )
+  );
+};
+
+const SentField = ({ label, value }: { label: string; value: string }) => (
+  <View style={styles.field}>
+    <Text variant="caption" color="textMuted">
+      {label}
+    </Text>
+    <Text selectable>{value}</Text>
+  </View>
+);
+
+/** The batch's state, its reference code, and the text that goes with its files. */
+export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
+  const { batch, files, queuedCount, state, uploadedCount } = summary;
+  const { t } = useTranslation();
+  const { icon, tone } = BATCH_APPEARANCE[state];
+  const { text: iconColor, tint } = TONE_COLORS[tone];
+  const total = files.length;
+  const heading = t(`support.batch.heading.${state}`, { position: total - queuedCount + 1, total });
+  const note = batch.note.trim();
+  useAnnouncement(heading);
+
+  return (
+    <View style={styles.overview}>
+      {state === 'queued' && <PauseBanner />}
+      <Card style={styles.status}>
+        <View style={[styles.halo, { backgroundColor: useColor(tint) }]}>
+          <Icon name={icon} color={iconColor} size={36} />
+        </View>
+        <View style={styles.statusText}>
+          <Text role="heading" variant="heading" isCentered isTabular>
+            {heading}
+          </Text>
+          <Text color="textMuted" isCentered>
+            {t(`support.batch.message.${state}`, { uploadedCount, total })}
+          </Text>
+        </View>
+        {batch.referenceCode && <ReferenceCode isLarge code={batch.referenceCode} />}
+      </Card>
+      {Boolean(note || batch.contact) && (
+        <RowCard>
+          {note ? <SentField label={t('support.batch.note')} value={note} /> : null}
+          {batch.contact && <SentField label={t('support.batch.contact')} value={batch.contact} />}
+        </RowCard>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md, paddingTop: spacing.xs },
+  status: { gap: spacing.md },
+  halo: { alignSelf: 'center', borderRadius: radii.round, padding: spacing.lg },
+  statusText: { gap: spacing.xs },
+  field: { gap: 2, paddingVertical: spacing.md },
+});

@@ -1,0 +1,113 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteLogsDialog } from '../../../components/logs/DeleteLogsDialog';
+import { Column, Screen } from '../../../components/Screen';
+import { TabHeader } from '../../../components/ScreenHeader';
+import { SelectAllButton } from '../../../components/SelectAllButton';
+import { TextButton } from '../../../components/TextButton';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { useAppSelector } from '../../../hooks/useRedux';
+import { useSelection } from '../../../hooks/useSelection';
+import { sumSizeBytes } from '../../../lib/collections';
+import { formatSize } from '../../../lib/formatting';
+import { selectDeviceLogGroups, type ListedLog } from '../../../redux/localLogSelectors';
+import { selectBatchCount } from '../../../redux/uploadSelectors';
+import { DeviceFilter } from './DeviceFilter';
+import { LocalLogList } from './LocalLogList';
+import { SelectionBar } from './SelectionBar';
+
+interface StoredLogsSectionProps {
+  sectionSwitch: ReactNode;
+  /** Undefined shows every device. */
+  deviceId: string | undefined;
+  onSelectDevice: (deviceId: string | undefined) => void;
+}
+
+export const StoredLogsSection = ({
+  sectionSwitch,
+  deviceId,
+  onSelectDevice,
+}: StoredLogsSectionProps) => {
+  const { t } = useTranslation();
+  const groups = useAppSelector(selectDeviceLogGroups);
+  const selection = useSelection();
+  const [isSelecting, setIsSelecting] = useState(false);
+  const [logsToDelete, setLogsToDelete] = useState<ListedLog[] | null>(null);
+
+  // The chosen device may have no logs left.
+  const chosenGroup = groups.find(group => group.deviceId === deviceId);
+  const visibleGroups = useMemo(
+    () => (chosenGroup ? [chosenGroup] : groups),
+    [chosenGroup, groups],
+  );
+  const logFiles = useMemo(() => visibleGroups.flatMap(group => group.logFiles), [visibleGroups]);
+  const logFileIds = useMemo(() => logFiles.map(logFile => logFile.id), [logFiles]);
+  const hasLogs = logFiles.length > 0;
+
+  const startSelecting = useCallback(() => setIsSelecting(true), []);
+  const stopSelecting = useCallback(() => {
+    selection.replaceKeys([]);
+    setIsSelecting(false);
+    setLogsToDelete(null);
+  }, [selection]);
+  useBackButton(useIsFocused() && isSelecting, stopSelecting);
+  // The selection outlives a visit to Send to Support, unless it is sent.
+  const batchCount = useAppSelector(selectBatchCount);
+  useEffect(stopSelecting, [batchCount, stopSelecting]);
+
+  const summary = t('localLogs.summary', {
+    logs: t('common.logCount', { count: logFiles.length }),
+    size: formatSize(sumSizeBytes(logFiles)),
+  });
+  const headerActions = isSelecting ? (
+    <>
+      <SelectAllButton selection={selection} visibleKeys={logFileIds} />
+      <TextButton label={t('common.done')} onPress={stopSelecting} />
+    </>
+  ) : (
+    <TextButton label={t('localLogs.select')} onPress={startSelecting} />
+  );
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('localLogs.title')}
+          subtitle={hasLogs ? summary : undefined}
+          trailing={hasLogs && headerActions}
+        />
+      }
+      footer={
+        hasLogs &&
+        isSelecting && (
+          <SelectionBar logFiles={logFiles} selection={selection} onDelete={setLogsToDelete} />
+        )
+      }
+    >
+      <Column>
+        {sectionSwitch}
+        {groups.length > 1 && (
+          <DeviceFilter
+            groups={groups}
+            selectedDeviceId={chosenGroup?.deviceId}
+            onSelect={onSelectDevice}
+          />
+        )}
+      </Column>
+      <LocalLogList
+        groups={visibleGroups}
+        selection={selection}
+        isSelecting={isSelecting}
+        onStartSelecting={startSelecting}
+      />
+      {logsToDelete && (
+        <DeleteLogsDialog
+          logFiles={logsToDelete}
+          onDeleted={stopSelecting}
+          onCancel={() => setLogsToDelete(null)}
+        />
+      )}
+    </Screen>
+  );
+};
