@@ -1,4 +1,10 @@
-import type { PropsWithChildren, ReactNode, RefAttributes } from 'react';
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefAttributes,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,6 +17,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useBottomInset, useColumnPadding } from '../hooks/useLayout';
+
+const HasFooterContext = createContext(false);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -28,7 +36,9 @@ export const Screen = ({ header, footer, children }: PropsWithChildren<ScreenPro
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: top }]}
     >
       {header}
-      <View style={styles.fill}>{children}</View>
+      <HasFooterContext value={Boolean(footer)}>
+        <View style={styles.fill}>{children}</View>
+      </HasFooterContext>
       {footer}
     </KeyboardAvoidingView>
   );
@@ -41,7 +51,9 @@ export const Column = ({ style, ...props }: ViewProps) => (
 
 /** The `contentContainerStyle` of a screen's scroll view or list. */
 export function useScrollPadding() {
-  return { ...useColumnPadding(), paddingBottom: useBottomInset() + spacing.lg };
+  const bottomInset = useBottomInset();
+  const paddingBottom = spacing.lg + (useContext(HasFooterContext) ? 0 : bottomInset);
+  return { ...useColumnPadding(), paddingBottom };
 }
 
 export const ScrollContent = ({

@@ -1,15 +1,16 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
+  BottomSheetView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, spacing } from '../constants/theme';
+import { MOTION_DURATION_MS, radii, spacing } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { IconButton } from './IconButton';
@@ -31,6 +32,8 @@ const Handle = () => (
   <View style={[styles.handle, { backgroundColor: useTheme().colors.border }]} />
 );
 
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
 interface SheetProps {
   title: string;
   isOpen: boolean;
@@ -41,6 +44,7 @@ interface SheetProps {
 export const Sheet = ({ title, isOpen, onClose, children }: PropsWithChildren<SheetProps>) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
   useBackButton(isOpen, onClose);
 
@@ -59,34 +63,37 @@ export const Sheet = ({ title, isOpen, onClose, children }: PropsWithChildren<Sh
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       topInset={insets.top}
       onDismiss={onClose}
     >
-      <BottomSheetScrollView>
-        <Column
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              color="textMuted"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
-          {children}
-        </Column>
-      </BottomSheetScrollView>
+      <BottomSheetView>
+        <ScrollView bounces={false} style={{ maxHeight: height - insets.top - spacing.xl }}>
+          <Column
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                color="textMuted"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+            {children}
+          </Column>
+        </ScrollView>
+      </BottomSheetView>
     </BottomSheetModal>
   );
 };

@@ -43,6 +43,8 @@ const styles = StyleSheet.create({
     fontFamily: typography.body.fontFamily,
     fontSize: 16,
     minHeight: sizes.button,
+    // The border shows the focus.
+    outlineStyle: 'solid',
     outlineWidth: 0,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { sumSizeBytes } from '../lib/collections';
 import { getLogKey } from '../lib/logIdentity';
 import type { RemoteLog } from '../types/logs';
+import { isRunActive } from './logDownloadsSlice';
 import { selectRememberedLogKeys, selectStoredLogKeys } from './logSelectors';
 import type { RootState } from './store';
 
@@ -26,7 +27,7 @@ export const selectLogDownloadSummary = createSelector([selectLogDownloadRun], r
   );
   return {
     status: run.status,
-    isActive: run.status === 'running' || run.status === 'cancelling',
+    isActive: isRunActive(run),
     totalCount: run.logs.length,
     settledCount: outcomes.length,
     savedCount: outcomes.filter(outcome => outcome.status === 'saved').length,

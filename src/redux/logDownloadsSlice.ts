@@ -2,6 +2,7 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppErrorCode } from '../lib/AppError';
 import { getLogKey } from '../lib/logIdentity';
 import type { RemoteLog } from '../types/logs';
+import { recordsChanged } from './recordsSlice';
 
 export type LogDownloadOutcome =
   { status: 'saved' } | { status: 'duplicate' } | { status: 'failed'; errorCode: AppErrorCode };
@@ -21,6 +22,10 @@ export interface LogDownloadRun {
   logs: RemoteLog[];
   /** By log key. A log with no outcome is waiting or in progress, or the run ended before it. */
   outcomes: Record<string, LogDownloadOutcome>;
+}
+
+export function isRunActive(run: Pick<LogDownloadRun, 'status'> | null): boolean {
+  return run?.status === 'running' || run?.status === 'cancelling';
 }
 
 interface LogDownloadsState {
@@ -57,6 +62,12 @@ export const logDownloadsSlice = createSlice({
       state.progress = null;
     },
     logDownloadRunDismissed: () => initialState,
+  },
+  extraReducers: builder => {
+    // An ended run would go on showing "Saved" for a log that the user has deleted.
+    builder.addCase(recordsChanged, (state, action) =>
+      action.payload.remove?.logFile?.length && !isRunActive(state.run) ? initialState : state,
+    );
   },
 });
 

@@ -5,6 +5,11 @@ export const home = {
   connectFamily: 'Connect {{model}}',
   yourDevices: 'Your devices',
   connectDevice: 'Connect a device',
+  tileNames: {
+    announcer500: 'Announcer\n500',
+    announcer1000: 'Announcer\n1000',
+    radar400: 'Radar\nAnnunciator',
+  },
   connectedNow: 'Connected now',
   lastConnected: 'Connected {{time}}',
   recentDevices: 'Recent devices',

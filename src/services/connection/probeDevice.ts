@@ -1,5 +1,6 @@
 import {
   MAX_FAILED_PROBE_COUNT,
+  PROBE_INTERVAL_MS,
   PROBE_RETRY_DELAY_MS,
   PROBE_TIMEOUT_MS,
 } from '../../constants/timeouts';
@@ -46,6 +47,14 @@ export const recordDeviceIdentity =
     }
     dispatch(probeSucceeded({ identity, checkedAt: getCheckedAt() }));
   };
+
+/** Received bytes stand in for the periodic probe, which is skipped during a transfer. */
+export const recordReceivedBytes = (): AppThunk<void> => (dispatch, getState) => {
+  const { identity, lastCheckedAt } = getState().connection;
+  if (identity && Date.now() - Date.parse(lastCheckedAt ?? '') >= PROBE_INTERVAL_MS) {
+    dispatch(probeSucceeded({ identity, checkedAt: getCheckedAt() }));
+  }
+};
 
 export const recordFailedProbe = () => probeFailed({ checkedAt: getCheckedAt() });
 

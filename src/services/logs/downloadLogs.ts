@@ -2,6 +2,7 @@ import { getErrorCode } from '../../lib/AppError';
 import { getLogKey } from '../../lib/logIdentity';
 import { selectLogDownloadRun, selectLogDownloadSummary } from '../../redux/logDownloadSelectors';
 import {
+  isRunActive,
   logDownloadRunStatusChanged,
   logDownloadsRequested,
   logDownloadsSettled,
@@ -82,8 +83,7 @@ export const retryLogDownloads =
 export const cancelLogDownloads =
   (deviceId: string): AppThunk =>
   async (dispatch, getState, { tasks }) => {
-    const status = selectLogDownloadRun(getState(), deviceId)?.status;
-    if (status === 'running' || status === 'cancelling') {
+    if (isRunActive(selectLogDownloadRun(getState(), deviceId))) {
       dispatch(logDownloadRunStatusChanged('cancelling'));
       await tasks.abortTask(TASK_NAME);
     }

@@ -3,6 +3,7 @@ import { getLogKey } from '../../lib/logIdentity';
 import { logDownloadProgressed } from '../../redux/logDownloadsSlice';
 import type { RemoteLog } from '../../types/logs';
 import type { AppThunk } from '../appDependencies';
+import { recordReceivedBytes } from '../connection/probeDevice';
 import { createProgressReporter } from '../runtime/progressReporter';
 import type { DownloadedLog } from './storeDownloadedLog';
 
@@ -14,9 +15,10 @@ export const transferLog =
 
     const logKey = getLogKey(log);
     const temporaryPath = fileStorage.createTemporaryPath();
-    const reportProgress = createProgressReporter(log.sizeBytes, progress =>
-      dispatch(logDownloadProgressed({ logKey, ...progress })),
-    );
+    const reportProgress = createProgressReporter(log.sizeBytes, progress => {
+      dispatch(logDownloadProgressed({ logKey, ...progress }));
+      dispatch(recordReceivedBytes());
+    });
     try {
       const result = await runWithTimeout(
         { timeoutMs: TRANSFER_IDLE_TIMEOUT_MS, signal: cancelSignal },

@@ -28,7 +28,7 @@ export const FamilyTiles = () => {
           <Card style={styles.card}>
             <FamilyThumbnail family={family} style={styles.thumbnail} />
             <Text variant="captionStrong" style={styles.name}>
-              {t(`families.${family}.shortName`)}
+              {t(`home.tileNames.${family}`)}
             </Text>
           </Card>
         </Touchable>
