@@ -1,1 +1,52 @@
-export const aboutDevice = {} as const;
+export const aboutDevice = {
+  title: 'About This Device',
+  feet: '{{count}} ft',
+  diagram: {
+    announcerLabel:
+      'Height diagram. LiDAR range up to {{lidarRange}} ft, gear warnings from {{gearWarning}} ft, callouts from {{firstCallout}} ft down to {{lastCallout}} ft.',
+    annunciatorLabel: 'Height diagram. Radar range up to {{radarRange}} ft, over land and water.',
+    lidar: 'LiDAR',
+    gear: 'Gear warnings',
+    callouts: 'Callouts',
+    radar: 'Radar range',
+    land: 'Land',
+    water: 'Water',
+  },
+  sections: {
+    heights: 'Heights',
+    reminders: 'Reminders you can select',
+    equipment: 'In the cockpit',
+  },
+  facts: {
+    lidarRange: { title: 'LiDAR range', detail: 'Up to {{lidarRange}} ft' },
+    gearWarnings: {
+      title: 'Landing gear warnings',
+      detail: 'Repeat from {{gearWarning}} ft until the gear is down and locked',
+    },
+    callouts: {
+      title: 'Height callouts',
+      detail: 'From {{firstCallout}} ft down to {{lastCallout}} ft',
+    },
+    radarRange: { title: 'Radar range', detail: 'Up to {{radarRange}} ft' },
+    surfaces: { title: 'Land and water', detail: 'Works over both' },
+    gearReminders: { title: 'Gear reminders', detail: 'Up to four' },
+    audio: { title: 'Audio', detail: 'Bluetooth or a wired headset' },
+    headUpDisplay: { title: 'Head-up display', detail: 'Supported' },
+    portable: { title: 'Portable version', detail: 'With a rechargeable battery' },
+  },
+  reminders: [
+    'Gear',
+    'Checklist',
+    'GUMPS-style check',
+    'Flaps',
+    'Speed',
+    'Clearance',
+    'Pump',
+    'Oxygen',
+    'IFR altimeter',
+    'Top of descent',
+    'Fuel check',
+    'Tank check',
+  ],
+  watchVideos: 'Watch videos',
+} as const;

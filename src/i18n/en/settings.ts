@@ -1,1 +1,42 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  themeDescriptions: {
+    system: 'Follows your phone',
+    light: 'For the ramp in daylight',
+    dark: 'For the cockpit at night',
+  },
+  storage: 'Storage',
+  storageUsed: 'used on this phone',
+  packageCount_one: '{{count, number}} update package',
+  packageCount_other: '{{count, number}} update packages',
+  remove: 'Remove',
+  nothingToRemove: 'Nothing to remove',
+  freed: '{{size}} freed',
+  removals: {
+    logs: {
+      label: 'Remove uploaded logs',
+      summary_one: '{{count, number}} log · {{size}}',
+      summary_other: '{{count, number}} logs · {{size}}',
+      title_one: 'Remove {{count, number}} uploaded log?',
+      title_other: 'Remove {{count, number}} uploaded logs?',
+      message:
+        'This frees {{size}} and cannot be undone. Logs that support has not received stay on this phone.',
+    },
+    packages: {
+      label: 'Remove unneeded packages',
+      summary_one: '{{count, number}} package · {{size}}',
+      summary_other: '{{count, number}} packages · {{size}}',
+      title_one: 'Remove {{count, number}} update package?',
+      title_other: 'Remove {{count, number}} update packages?',
+      message: 'This frees {{size}}. Packages that a saved device needs stay on this phone.',
+    },
+  },
+  help: 'Help and privacy',
+  privacy: 'Privacy',
+  privacySubtitle: 'What leaves your phone',
+  contactSupport: 'Contact support',
+  supportSubject: 'Roundout {{version}}',
+  version: 'Version {{version}} ({{buildNumber}})',
+} as const;

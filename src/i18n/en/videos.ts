@@ -1,1 +1,46 @@
-export const videos = {} as const;
+export const videos = {
+  title: 'Videos',
+  familyFilter: 'Device',
+  families: {
+    all: 'All devices',
+    announcer500: 'Announcer 500',
+    announcer1000: 'Announcer 1000',
+    radar400: 'Radar 400',
+  },
+  familyChips: { announcer500: '500', announcer1000: '1000', radar400: 'Radar 400' },
+  categoryFilter: 'Category',
+  allCategories: 'All',
+  categories: { installation: 'Installation', operation: 'Operation' },
+  videoLabel: '{{title}}, {{details}}, length {{duration}}',
+  savedList: 'Showing saved list',
+  savedListMessages: {
+    offline: 'From {{date}}. Playback needs internet.',
+    refreshFailed: 'From {{date}}. The latest list did not load.',
+    tooManyVideos: 'From {{date}}. The latest list has over {{limit, number}} videos.',
+  },
+  refresh: 'Refresh',
+  unreadableEntries_one: '{{count, number}} video could not be read',
+  unreadableEntries_other: '{{count, number}} videos could not be read',
+  problemTitles: {
+    offline: 'Videos need internet',
+    refreshFailed: 'Could not load the videos',
+    tooManyVideos: 'Could not load the videos',
+  },
+  problemMessages: {
+    offline: 'Switch to a network with internet. A device’s own Wi-Fi has none.',
+    refreshFailed: 'Check your internet connection, or try again in a moment.',
+    tooManyVideos:
+      'The list has over {{limit, number}} videos, which is more than the app can show.',
+  },
+  emptyTitle: 'No videos yet',
+  emptyMessage: 'Installation and operation videos appear here when they are published.',
+  noMatchTitle: 'No videos match',
+  noMatchMessage: 'Try another device or category.',
+  clearFilters: 'Show all videos',
+  player: {
+    close: 'Close video',
+    buffering: 'Loading video',
+    offlineTitle: 'Playback needs internet',
+    failedTitle: 'This video could not be played',
+  },
+} as const;
