@@ -1,4 +1,5 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
@@ -20,13 +21,17 @@ interface AppProps {
   initialMetrics?: Metrics | null;
 }
 
+// Android mounts the root again in the same process, as after a font size change. A download or
+// an install that is running must keep its store.
+const getStore = weakMapMemoize(createAppStore<AppDependencies>);
+
 const StoredThemeProvider = ({ children }: PropsWithChildren) => {
   const preference = useAppSelector(state => selectSettings(state).themePreference);
   return <ThemeProvider preference={preference}>{children}</ThemeProvider>;
 };
 
 const App = ({ dependencies, initialMetrics }: AppProps) => {
-  const [store] = useState(() => createAppStore(dependencies));
+  const store = getStore(dependencies);
 
   useEffect(() => {
     const unsubscribe = store.dispatch(subscribeToSystemEvents());

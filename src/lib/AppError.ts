@@ -10,7 +10,6 @@ export type AppErrorCode =
   | 'incompleteDownload'
   /** A firmware install holds the device. */
   | 'installInProgress'
-  | 'invalidConfig'
   /** A response that is not what the protocol specifies, such as a login page. */
   | 'invalidResponse'
   /** A list with more entries than the app accepts; see `limit`. */

@@ -9,7 +9,6 @@ export const errors = {
   httpStatus: 'The request was refused',
   incompleteDownload: 'Only part of the file arrived',
   installInProgress: 'A firmware update is in progress',
-  invalidConfig: 'The app is not set up correctly',
   invalidResponse: 'The reply could not be read',
   limitExceeded: 'The list is too long to show',
   noResponse: 'The connection was lost',
