@@ -142,7 +142,7 @@ export const selectUnneededPackages = createSelector(
     selectStoredPackages,
     selectListedPackages,
     (state: RootState) => state.records.device,
-    (state: RootState) => state.firmware.install?.packageId,
+    (state: RootState) => state.firmware.install?.sentPackage?.id,
   ],
   (storedPackages, listedPackages, devices, installPackageId) => {
     if (!listedPackages) {

@@ -16,8 +16,10 @@ export type DownloadFailure = AppErrorCode | 'offline';
 export interface RunningInstall {
   deviceId: string;
   /** Null for a wait that a launch resumed. */
-  packageId: string | null;
+  sentPackage: { id: string; sizeBytes: number } | null;
   targetVersion: string;
+  stepNumber: number;
+  stepCount: number;
   /** The device had a "Do not fly" before this started, and it stays in view. */
   hasEarlierWarning: boolean;
   phase: 'preparing' | 'uploading' | 'verifying';

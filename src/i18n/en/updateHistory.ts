@@ -1,1 +1,32 @@
-export const updateHistory = {} as const;
+export const updateHistory = {
+  title: 'Update History',
+  emptyTitle: 'No updates yet',
+  emptyMessage:
+    'Each update that you install is listed here, ready to copy into the aircraft’s maintenance record.',
+  emptyAction: 'Open Firmware Update',
+  versions: '{{from}} to {{to}}',
+  unknownVersions: 'Versions unknown',
+  results: {
+    unverified: 'Not verified',
+    done: 'Verified',
+    failed: 'Failed',
+    laterVersion: 'Later version found',
+    clearedBySupport: 'Cleared by support',
+  },
+  reported: 'The device reported {{version}}.',
+  noAnswer: 'The device never came back.',
+  clearanceNote: 'The user confirmed that support cleared the device.',
+  checksum: 'SHA-256',
+  copy: 'Copy entry',
+  record: {
+    heading: 'Firmware update',
+    date: 'Date: {{value}}',
+    name: 'Name: {{value}}',
+    model: 'Model: {{value}}',
+    serial: 'Serial: {{value}}',
+    fromVersion: 'From version: {{value}}',
+    toVersion: 'To version: {{value}}',
+    result: 'Result: {{value}}',
+    checksum: 'Package SHA-256: {{value}}',
+  },
+} as const;

@@ -1,4 +1,7 @@
+import { AppError } from '../../lib/AppError';
+import { selectHasUnverifiedInstall, selectInstallHistory } from '../../redux/firmwareSelectors';
 import { selectDeviceLogFiles, selectDownloadedLogKeyRecords } from '../../redux/logSelectors';
+import type { RootState } from '../../redux/store';
 import type { AppThunk } from '../appDependencies';
 import { commitRecordChanges } from '../commitRecordChanges';
 import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
@@ -7,19 +10,35 @@ import { cancelLogDownloads } from '../logs/downloadLogs';
 
 const getIds = (records: { id: string }[]) => records.map(record => record.id);
 
-/** Removes a device with its logs. The device goes last, so an interrupted call can be repeated. */
+function assertNoUnverifiedInstall(state: RootState, deviceId: string): void {
+  if (selectHasUnverifiedInstall(state, deviceId)) {
+    throw new AppError('unverifiedInstall', `Device ${deviceId} has an unverified install`);
+  }
+}
+
+/**
+ * Removes a device with its logs and update history, unless an install on it is unverified.
+ * The device goes last, so an interrupted call can be repeated.
+ */
 export const forgetDevice =
   (deviceId: string): AppThunk =>
   async (dispatch, getState) => {
     await dispatch(waitUntilLaunched());
+    assertNoUnverifiedInstall(getState(), deviceId);
     await dispatch(cancelLogDownloads(deviceId));
     await dispatch(deleteLogs(getIds(selectDeviceLogFiles(getState(), deviceId))));
     await dispatch(
-      commitRecordChanges(state => ({
-        remove: {
-          device: [deviceId],
-          downloadedLogKeys: getIds(selectDownloadedLogKeyRecords(state, deviceId)),
-        },
-      })),
+      commitRecordChanges(state => {
+        // An install can start while the logs are being deleted.
+        assertNoUnverifiedInstall(state, deviceId);
+        return {
+          remove: {
+            device: [deviceId],
+            downloadedLogKeys: getIds(selectDownloadedLogKeyRecords(state, deviceId)),
+            installHistoryEntry: getIds(selectInstallHistory(state, deviceId)),
+            updateRun: [deviceId],
+          },
+        };
+      }),
     );
   };

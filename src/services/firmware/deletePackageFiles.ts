@@ -38,7 +38,10 @@ export const deletePackageFiles = (selectPackages: PackageSelector): AppThunk =>
 
 function selectWithdrawnPackages(state: RootState): FirmwarePackage[] {
   const manifest = selectManifest(state);
-  const keptIds = new Set([...(manifest?.packageIds ?? []), state.firmware.install?.packageId]);
+  const keptIds = new Set([
+    ...(manifest?.packageIds ?? []),
+    state.firmware.install?.sentPackage?.id,
+  ]);
   return manifest
     ? Object.values(state.records.firmwarePackage).filter(entry => !keptIds.has(entry.id))
     : [];

@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DoNotFlyBanners } from '../../../components/firmware/DoNotFlyBanners';
+import { ActionBar, Screen, ScrollContent } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { getDeviceName } from '../../../i18n/descriptions';
+import type { Device } from '../../../types/devices';
+import { InstallNoticeBanner } from './InstallNoticeBanner';
+
+interface UpdateLayoutProps {
+  device: Device;
+  actions?: ReactNode;
+}
+
+/** The frame of every view of Firmware Update, so that none of them can omit a "Do not fly". */
+export const UpdateLayout = ({
+  device,
+  actions,
+  children,
+}: PropsWithChildren<UpdateLayoutProps>) => {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={<ScreenHeader title={t('firmware.title')} subtitle={getDeviceName(device)} />}
+      footer={actions && <ActionBar>{actions}</ActionBar>}
+    >
+      <ScrollContent>
+        <DoNotFlyBanners deviceId={device.id} isOnUpdateScreen />
+        <InstallNoticeBanner deviceId={device.id} />
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+};

@@ -1,0 +1,60 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAppDispatch } from '../../../hooks/useRedux';
+import { getDeviceName } from '../../../i18n/descriptions';
+import type { UpdatePlan } from '../../../redux/firmwareSelectors';
+import { installNoticeChanged } from '../../../redux/firmwareSlice';
+import type { Device } from '../../../types/devices';
+import { UpdateLayout } from './UpdateLayout';
+
+/** The device has reported the version of a step. `plan` is what remains. */
+export const VerifiedView = ({ device, plan }: { device: Device; plan: UpdatePlan | null }) => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const title =
+    plan && plan.stepNumber > 1
+      ? t('firmware.verified.stepTitle', { number: plan.stepNumber - 1, total: plan.stepCount })
+      : t('firmware.verified.title');
+  useAnnouncement(useIsFocused() ? title : null);
+
+  const actions = plan ? (
+    <Button
+      label={t('firmware.verified.continue', { version: plan.nextPackage.version })}
+      onPress={() => dispatch(installNoticeChanged({ deviceId: device.id, notice: null }))}
+    />
+  ) : (
+    <>
+      <Button
+        label={t('firmware.verified.viewHistory')}
+        variant="secondary"
+        onPress={() => navigation.navigate('UpdateHistory', { deviceId: device.id })}
+      />
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+    </>
+  );
+  return (
+    <UpdateLayout device={device} actions={actions}>
+      <EmptyState
+        icon="checkmark-circle"
+        tone="success"
+        title={title}
+        message={t('firmware.verified.message', {
+          device: getDeviceName(device),
+          version: device.firmwareVersion,
+        })}
+      />
+      {plan && (
+        <Banner
+          tone="accent"
+          icon="layers"
+          title={t('firmware.verified.remains', { version: plan.nextPackage.version })}
+        />
+      )}
+    </UpdateLayout>
+  );
+};
