@@ -29,7 +29,7 @@ export const support = {
   noLogs: {
     title: 'No logs to send yet',
     deviceMessage:
-      'Support works from the device’s logs. Join its Wi-Fi and download them, or describe the problem in an email.',
+      'Support works from the device’s logs. Download them over its Wi-Fi, or describe the problem in an email.',
     selectionMessage: 'The selected logs are no longer on this phone.',
     download: 'Download logs',
     email: 'Email support',
@@ -60,14 +60,15 @@ export const support = {
       failed: 'Nothing was sent',
     },
     message: {
-      queued: 'These logs go once you are online with the app open.',
+      queued: 'They go once you are online with the app open.',
       sending: 'Keep the app open until this finishes.',
       done: 'Quote this code when you contact support.',
       partial: 'Support has {{uploadedCount, number}} of {{total, number}} logs.',
-      failed: 'Your logs and your note are kept, so you can try again.',
+      failed: 'Your logs are safe, so you can try again.',
     },
     storageFailed: 'Free up some space, and sending carries on.',
     referenceCode: 'Reference code',
+    sentText: 'Your message',
     note: 'Note',
     contact: 'Contact',
     retryIn: 'Trying again in {{count}} s',

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList, type ListGroup } from '../../components/GroupedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDateFormatter } from '../../context/DateFormatterContext';
@@ -10,12 +10,25 @@ import { sumSizeBytes } from '../../lib/collections';
 import { formatSize } from '../../lib/formatting';
 import { selectBatchSummary, type BatchFile } from '../../redux/uploadSelectors';
 import type { RootScreenProps } from '../../types/navigation';
+import type { UploadBatch } from '../../types/uploads';
 import { BatchActions } from './components/BatchActions';
 import { BatchFileRow } from './components/BatchFileRow';
 import { BatchOverview } from './components/BatchOverview';
+import { MessageRow, type MessageField } from './components/MessageRow';
 
-const getFileId = (file: BatchFile) => file.fileId;
-const renderRow = (file: BatchFile) => <BatchFileRow {...file} />;
+type Row = BatchFile | MessageField;
+
+const getRowKey = (row: Row) => ('fileId' in row ? row.fileId : row.name);
+const renderRow = (row: Row) =>
+  'fileId' in row ? <BatchFileRow {...row} /> : <MessageRow {...row} />;
+
+function getMessageFields({ contact, note }: UploadBatch): MessageField[] {
+  const fields: MessageField[] = [
+    { name: 'note', value: note.trim() },
+    { name: 'contact', value: contact ?? '' },
+  ];
+  return fields.filter(field => field.value !== '');
+}
 
 export const BatchDetailsScreen = ({ navigation, route }: RootScreenProps<'BatchDetails'>) => {
   const { t } = useTranslation();
@@ -34,12 +47,17 @@ export const BatchDetailsScreen = ({ navigation, route }: RootScreenProps<'Batch
     return <Screen />;
   }
   const { batch, files } = summary;
-  const fileGroup = {
-    key: batch.id,
-    title: t('support.fileCount', { count: files.length }),
-    detail: formatSize(sumSizeBytes(files)),
-    items: files,
-  };
+  const messageFields = getMessageFields(batch);
+  const groups: ListGroup<Row>[] = [
+    {
+      key: 'files',
+      title: t('support.fileCount', { count: files.length }),
+      detail: formatSize(sumSizeBytes(files)),
+      items: files,
+    },
+    { key: 'message', title: t('support.batch.sentText'), items: messageFields },
+  ].filter(group => group.items.length > 0);
+
   return (
     <Screen
       header={
@@ -48,8 +66,8 @@ export const BatchDetailsScreen = ({ navigation, route }: RootScreenProps<'Batch
       footer={<BatchActions summary={summary} />}
     >
       <GroupedList
-        groups={[fileGroup]}
-        getKey={getFileId}
+        groups={groups}
+        getKey={getRowKey}
         renderRow={renderRow}
         ListHeaderComponent={<BatchOverview summary={summary} />}
       />

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { ActionBar } from '../../../components/Screen';
-import { TextButton } from '../../../components/TextButton';
+import { spacing } from '../../../constants/theme';
 import { useShowToast } from '../../../context/ToastContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useRedux';
@@ -32,19 +33,30 @@ export const BatchActions = ({ summary }: { summary: BatchSummary }) => {
 
   return (
     <ActionBar>
-      {canResend ? (
-        <Button
-          label={t('support.batch.resend')}
-          icon="refresh"
-          isLoading={resend.isPending}
-          onPress={resend.runAction}
-        />
-      ) : (
-        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-      )}
-      {unsentCount > 0 && (
-        <TextButton label={t('support.batch.cancel')} onPress={() => setIsConfirming(true)} />
-      )}
+      <View style={styles.actions}>
+        {unsentCount > 0 && (
+          <Button
+            label={t('support.batch.cancel')}
+            variant="secondary"
+            onPress={() => setIsConfirming(true)}
+            style={styles.action}
+          />
+        )}
+        {canResend ? (
+          <Button
+            label={t('support.batch.resend')}
+            isLoading={resend.isPending}
+            onPress={resend.runAction}
+            style={styles.action}
+          />
+        ) : (
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.goBack()}
+            style={styles.action}
+          />
+        )}
+      </View>
       {isConfirming && unsentCount > 0 && (
         <Dialog
           title={t('support.batch.cancelTitle')}
@@ -61,3 +73,8 @@ export const BatchActions = ({ summary }: { summary: BatchSummary }) => {
     </ActionBar>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
-import { Card, RowCard } from '../../../components/Card';
+import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { BATCH_APPEARANCE } from '../../../components/logs/batchAppearance';
 import { ReferenceCode } from '../../../components/logs/ReferenceCode';
@@ -26,16 +26,7 @@ const PauseBanner = () => {
   );
 };
 
-const SentField = ({ label, value }: { label: string; value: string }) => (
-  <View style={styles.field}>
-    <Text variant="caption" color="textMuted">
-      {label}
-    </Text>
-    <Text selectable>{value}</Text>
-  </View>
-);
-
-/** The batch's state, its reference code, and the text that goes with its files. */
+/** The batch's state and its reference code. */
 export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
   const { batch, files, queuedCount, state, uploadedCount } = summary;
   const { t } = useTranslation();
@@ -43,7 +34,6 @@ export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
   const { text: iconColor, tint } = TONE_COLORS[tone];
   const total = files.length;
   const heading = t(`support.batch.heading.${state}`, { position: total - queuedCount + 1, total });
-  const note = batch.note.trim();
   useAnnouncement(heading);
 
   return (
@@ -51,7 +41,7 @@ export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
       {state === 'queued' && <PauseBanner />}
       <Card style={styles.status}>
         <View style={[styles.halo, { backgroundColor: useColor(tint) }]}>
-          <Icon name={icon} color={iconColor} size={36} />
+          <Icon name={icon} color={iconColor} size={32} />
         </View>
         <View style={styles.statusText}>
           <Text role="heading" variant="heading" isCentered isTabular>
@@ -63,12 +53,6 @@ export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
         </View>
         {batch.referenceCode && <ReferenceCode isLarge code={batch.referenceCode} />}
       </Card>
-      {Boolean(note || batch.contact) && (
-        <RowCard>
-          {note ? <SentField label={t('support.batch.note')} value={note} /> : null}
-          {batch.contact && <SentField label={t('support.batch.contact')} value={batch.contact} />}
-        </RowCard>
-      )}
     </View>
   );
 };
@@ -76,7 +60,6 @@ export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingTop: spacing.xs },
   status: { gap: spacing.md },
-  halo: { alignSelf: 'center', borderRadius: radii.round, padding: spacing.lg },
+  halo: { alignSelf: 'center', borderRadius: radii.round, padding: spacing.md },
   statusText: { gap: spacing.xs },
-  field: { gap: 2, paddingVertical: spacing.md },
 });

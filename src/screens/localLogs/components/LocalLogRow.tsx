@@ -11,6 +11,8 @@ import { capitalizeText, formatSize, joinDetails } from '../../../lib/formatting
 import type { ListedLog } from '../../../redux/localLogSelectors';
 import { selectLogFile } from '../../../redux/logSelectors';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface SelectionModeProps {
   selection: Selection;
   isSelecting: boolean;
@@ -25,6 +27,7 @@ export const LocalLogRow = memo((props: SelectionModeProps & { logFile: ListedLo
   const { formatDateTime } = useDateFormatter();
   const isSelected = useIsSelected(selection, logFile.id);
   const uploadState = useAppSelector(state => selectLogFile(state, logFile.id)?.uploadState);
+  const date = logFile.recordedAt ? formatDateTime(logFile.recordedAt) : t('common.noDate');
 
   const selectLog = () => {
     selection.toggleKey(logFile.id);
@@ -41,10 +44,11 @@ export const LocalLogRow = memo((props: SelectionModeProps & { logFile: ListedLo
       subtitle={joinDetails(
         capitalizeText(logFile.logType),
         formatSize(logFile.sizeBytes),
-        logFile.recordedAt ? formatDateTime(logFile.recordedAt) : t('common.noDate'),
+        // In a narrow row, the date and time move to the next line together.
+        date.replace(/ /g, NO_BREAK_SPACE),
       )}
       accessory={uploadState && <UploadBadge uploadState={uploadState} />}
-      trailing={isSelecting ? null : undefined}
+      trailing={null}
       onPress={isSelecting ? selectLog : openLog}
       onLongPress={selectLog}
     />

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ShareLogsButton } from '../../../components/logs/ShareLogsButton';
 import { ActionBar } from '../../../components/Screen';
 import { spacing } from '../../../constants/theme';
+import { useLayoutClass } from '../../../hooks/useLayout';
 import { useSelectedKeys, type Selection } from '../../../hooks/useSelection';
 import type { ListedLog } from '../../../redux/localLogSelectors';
 
@@ -24,6 +25,7 @@ export const SelectionBar = ({ logFiles, selection, onDelete }: SelectionBarProp
   const selectedLogs = [...useSelectedKeys(selection)].flatMap(id => logFilesById.get(id) ?? []);
   const logFileIds = selectedLogs.map(log => log.id);
   const count = selectedLogs.length;
+  const sendLabelKey = useLayoutClass().isCompact ? 'localLogs.sendShort' : 'localLogs.send';
 
   const sendSelection = () => navigation.navigate('SendToSupport', { logFileIds });
 
@@ -40,7 +42,7 @@ export const SelectionBar = ({ logFiles, selection, onDelete }: SelectionBarProp
         />
         <ShareLogsButton isFilled logFileIds={logFileIds} />
         <Button
-          label={count > 0 ? t('localLogs.send', { count }) : t('localLogs.selectPrompt')}
+          label={count > 0 ? t(sendLabelKey, { count }) : t('localLogs.selectPrompt')}
           isDisabled={count === 0}
           onPress={sendSelection}
           style={styles.send}

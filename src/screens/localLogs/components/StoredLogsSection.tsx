@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { DeleteLogsDialog } from '../../../components/logs/DeleteLogsDialog';
 import { Column, Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/ScreenHeader';
 import { SelectAllButton } from '../../../components/SelectAllButton';
+import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useAppSelector } from '../../../hooks/useRedux';
@@ -32,7 +34,7 @@ export const StoredLogsSection = ({
   const { t } = useTranslation();
   const groups = useAppSelector(selectDeviceLogGroups);
   const selection = useSelection();
-  const [isSelecting, setIsSelecting] = useState(false);
+  const [isSelectionModeOn, setIsSelectionModeOn] = useState(false);
   const [logsToDelete, setLogsToDelete] = useState<ListedLog[] | null>(null);
 
   // The chosen device may have no logs left.
@@ -44,11 +46,12 @@ export const StoredLogsSection = ({
   const logFiles = useMemo(() => visibleGroups.flatMap(group => group.logFiles), [visibleGroups]);
   const logFileIds = useMemo(() => logFiles.map(logFile => logFile.id), [logFiles]);
   const hasLogs = logFiles.length > 0;
+  const isSelecting = isSelectionModeOn && hasLogs;
 
-  const startSelecting = useCallback(() => setIsSelecting(true), []);
+  const startSelecting = useCallback(() => setIsSelectionModeOn(true), []);
   const stopSelecting = useCallback(() => {
     selection.replaceKeys([]);
-    setIsSelecting(false);
+    setIsSelectionModeOn(false);
     setLogsToDelete(null);
   }, [selection]);
   useBackButton(useIsFocused() && isSelecting, stopSelecting);
@@ -60,11 +63,8 @@ export const StoredLogsSection = ({
     logs: t('common.logCount', { count: logFiles.length }),
     size: formatSize(sumSizeBytes(logFiles)),
   });
-  const headerActions = isSelecting ? (
-    <>
-      <SelectAllButton selection={selection} visibleKeys={logFileIds} />
-      <TextButton label={t('common.done')} onPress={stopSelecting} />
-    </>
+  const modeButton = isSelecting ? (
+    <TextButton label={t('common.done')} onPress={stopSelecting} />
   ) : (
     <TextButton label={t('localLogs.select')} onPress={startSelecting} />
   );
@@ -75,18 +75,26 @@ export const StoredLogsSection = ({
         <TabHeader
           title={t('localLogs.title')}
           subtitle={hasLogs ? summary : undefined}
-          trailing={hasLogs && headerActions}
+          trailing={hasLogs && modeButton}
         />
       }
       footer={
-        hasLogs &&
         isSelecting && (
           <SelectionBar logFiles={logFiles} selection={selection} onDelete={setLogsToDelete} />
         )
       }
     >
       <Column>
-        {sectionSwitch}
+        {isSelecting ? (
+          <View style={styles.selectionRow}>
+            <Text color="textMuted" style={styles.selectionHint}>
+              {t('localLogs.selectionHint')}
+            </Text>
+            <SelectAllButton selection={selection} visibleKeys={logFileIds} />
+          </View>
+        ) : (
+          sectionSwitch
+        )}
         {groups.length > 1 && (
           <DeviceFilter
             groups={groups}
@@ -111,3 +119,8 @@ export const StoredLogsSection = ({
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  selectionRow: { alignItems: 'center', flexDirection: 'row' },
+  selectionHint: { flex: 1 },
+});
