@@ -1,5 +1,5 @@
-import { i18n } from '../../i18n/i18n';
 import type { Tone } from '../../constants/theme';
+import { i18n } from '../../i18n/i18n';
 import type { UpdatePlan, UpdateStatus } from '../../redux/firmwareSelectors';
 import type { InstallWarning } from '../../redux/firmwareWarningSelectors';
 import type { IconName } from '../Icon';
@@ -30,11 +30,17 @@ export function describeRemainingStep({ stepNumber, stepCount }: UpdatePlan): st
     : null;
 }
 
+/** "2 steps to 1.2.3" */
+export function describePath(plan: UpdatePlan): string {
+  return (
+    describeRemainingStep(plan) ??
+    i18n.t('firmware.summary.path', { count: plan.stepCount, version: plan.latestVersion })
+  );
+}
+
 /** "2 steps to 1.2.3, downloaded" */
 export function describePlan(plan: UpdatePlan): string {
-  const path =
-    describeRemainingStep(plan) ??
-    i18n.t('firmware.summary.path', { count: plan.stepCount, version: plan.latestVersion });
+  const path = describePath(plan);
   return plan.missingPackages.length === 0
     ? i18n.t('firmware.summary.downloaded', { path })
     : i18n.t('firmware.summary.notDownloaded', { path });

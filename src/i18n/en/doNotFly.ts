@@ -14,7 +14,7 @@ export const doNotFly = {
   viewProgress: 'View progress',
   contactSupport: 'Contact support',
   clearance: {
-    action: 'Support has cleared this device',
+    action: 'Cleared by support? Remove this warning',
     title: 'Has support cleared this device?',
     message:
       'Confirm only if support has told you that it is safe to fly with. The warning is removed, and your confirmation is recorded in the update history.',

@@ -18,7 +18,7 @@ export const firmware = {
     lastCheckedAt: 'Last checked {{time}}',
     never: 'Never checked',
     failed: 'Could not check',
-    offlineMessage: 'The device’s Wi-Fi has no internet. Check and download on another network.',
+    offlineMessage: 'A device’s own Wi-Fi has no internet. Check and download on another network.',
     failedMessage: 'The update service is not available. Try again in a few minutes.',
     savedMessage: 'This is the update from the last check. What is downloaded still installs.',
   },
@@ -36,7 +36,7 @@ export const firmware = {
   summary: {
     readyToInstall: 'Update ready to install',
     ready: 'Ready',
-    new: 'New',
+    toDownload: 'To download',
     stepRemains: 'Step {{number}} of {{total}} remains',
     path_one: 'Version {{version}}',
     path_other: '{{count}} steps to {{version}}',

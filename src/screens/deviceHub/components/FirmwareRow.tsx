@@ -1,10 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
-import { describePlan } from '../../../components/firmware/updateDescriptions';
+import { describePath, describePlan } from '../../../components/firmware/updateDescriptions';
 import { ListRow } from '../../../components/ListRow';
 import { useAppSelector } from '../../../hooks/useRedux';
-import { selectUpdatePlan, selectUpdateStatus } from '../../../redux/firmwareSelectors';
+import {
+  selectUpdatePlan,
+  selectUpdateStatus,
+  type UpdatePlan,
+  type UpdateStatus,
+} from '../../../redux/firmwareSelectors';
+
+function getSummary(status: UpdateStatus, plan: UpdatePlan | null, t: TFunction) {
+  if (plan && status === 'downloaded') {
+    const accessory = <Badge tone="success" label={t('firmware.summary.ready')} />;
+    return { subtitle: describePlan(plan), accessory };
+  }
+  if (plan && status === 'available') {
+    const accessory = <Badge tone="accent" label={t('firmware.summary.toDownload')} />;
+    return { subtitle: describePath(plan), accessory };
+  }
+  return { subtitle: t(`firmware.status.${status}`) };
+}
 
 interface FirmwareRowProps {
   deviceId: string;
@@ -17,21 +35,14 @@ export const FirmwareRow = ({ deviceId, isConnected }: FirmwareRowProps) => {
   const navigation = useNavigation();
   const status = useAppSelector(state => selectUpdateStatus(state, deviceId));
   const plan = useAppSelector(state => selectUpdatePlan(state, deviceId));
-  const hasUpdate = plan && (status === 'available' || status === 'downloaded');
-  const statusText = hasUpdate ? describePlan(plan) : t(`firmware.status.${status}`);
-  const badge =
-    status === 'downloaded' ? (
-      <Badge tone="success" label={t('firmware.summary.ready')} />
-    ) : (
-      <Badge tone="accent" label={t('firmware.summary.new')} />
-    );
 
   return (
     <ListRow
       icon="hardware-chip-outline"
       title={t('deviceHub.firmwareUpdate')}
-      subtitle={isConnected ? statusText : t('deviceHub.firmwareUpdateSubtitle')}
-      accessory={isConnected && hasUpdate && badge}
+      {...(isConnected
+        ? getSummary(status, plan, t)
+        : { subtitle: t('deviceHub.firmwareUpdateSubtitle') })}
       isDisabled={!isConnected}
       onPress={() => navigation.navigate('FirmwareUpdate', { deviceId })}
     />

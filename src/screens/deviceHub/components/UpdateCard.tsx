@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../../components/Card';
-import { describePlan, STATUS_STYLES } from '../../../components/firmware/updateDescriptions';
+import {
+  describePath,
+  describePlan,
+  STATUS_STYLES,
+} from '../../../components/firmware/updateDescriptions';
 import { useCheckDescription } from '../../../components/firmware/useCheckDescription';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
@@ -18,6 +22,7 @@ export const UpdateCard = ({ deviceId }: { deviceId: string }) => {
   const plan = useAppSelector(state => selectUpdatePlan(state, deviceId));
   const hasCheckFailed = useAppSelector(selectManifestCheckFailure) !== null;
   const checkDescription = useCheckDescription();
+  const describeSteps = status === 'downloaded' ? describePath : describePlan;
   const failureNote = hasCheckFailed && status !== 'checkFailed' && t('firmware.check.failed');
 
   return (
@@ -25,7 +30,7 @@ export const UpdateCard = ({ deviceId }: { deviceId: string }) => {
       <ListRow
         {...STATUS_STYLES[status]}
         title={t(`firmware.status.${status}`)}
-        subtitle={plan ? describePlan(plan) : undefined}
+        subtitle={plan ? describeSteps(plan) : undefined}
         onPress={() => navigation.navigate('FirmwareUpdate', { deviceId })}
       >
         <Text variant="caption" color="textMuted">

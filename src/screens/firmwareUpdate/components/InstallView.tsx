@@ -4,6 +4,7 @@ import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
 import { describeStep } from '../../../components/firmware/updateDescriptions';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { useLayoutClass } from '../../../hooks/useLayout';
 import { useAppSelector } from '../../../hooks/useRedux';
 import { describeSizeProgress } from '../../../i18n/descriptions';
 import { selectUploadedBytes, type RunningInstall } from '../../../redux/firmwareSlice';
@@ -15,10 +16,12 @@ import { UpdateLayout } from './UpdateLayout';
 const UploadRow = ({ currentStage, sizeBytes }: { currentStage: Stage; sizeBytes: number }) => {
   const { t } = useTranslation();
   const uploadedBytes = useAppSelector(selectUploadedBytes);
+  // An upload that ended early gets no check mark.
+  const isComplete = uploadedBytes === sizeBytes;
   return (
     <StageRow
       stage="install"
-      currentStage={currentStage}
+      currentStage={isComplete ? currentStage : 'install'}
       detail={describeSizeProgress(uploadedBytes, sizeBytes)}
     >
       <ProgressBar
@@ -32,11 +35,16 @@ const UploadRow = ({ currentStage, sizeBytes }: { currentStage: Stage; sizeBytes
 /** An install from the tap until its result. */
 export const InstallView = ({ device, install }: { device: Device; install: RunningInstall }) => {
   const { t } = useTranslation();
+  const { isCompact } = useLayoutClass();
   const { phase, sentPackage, stepCount, stepNumber, targetVersion } = install;
   const currentStage = phase === 'verifying' ? 'verify' : 'install';
+  // Where the content scrolls, this stays in view at the bottom edge.
+  const powerBanner = (
+    <Banner tone="warning" icon="flash" title={t('firmware.install.keepPowerOn')} />
+  );
 
   return (
-    <UpdateLayout device={device}>
+    <UpdateLayout device={device} actions={isCompact && powerBanner}>
       <View style={styles.badge}>
         <Badge tone="accent" label={describeStep(stepNumber, stepCount, targetVersion)} />
       </View>
@@ -54,7 +62,7 @@ export const InstallView = ({ device, install }: { device: Device; install: Runn
           detail={phase === 'verifying' && t('firmware.stages.waiting')}
         />
       </StageCard>
-      <Banner tone="warning" icon="flash" title={t('firmware.install.keepPowerOn')} />
+      {!isCompact && powerBanner}
     </UpdateLayout>
   );
 };

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ContactSupportButton } from '../../../components/firmware/ContactSupportButton';
@@ -8,6 +9,8 @@ import { STATUS_STYLES } from '../../../components/firmware/updateDescriptions';
 import { useCheckDescription } from '../../../components/firmware/useCheckDescription';
 import { SkeletonList } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { radii } from '../../../constants/theme';
+import { useTheme } from '../../../context/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useRedux';
 import { describeModel } from '../../../i18n/descriptions';
@@ -54,6 +57,13 @@ function describeState(
   };
 }
 
+const PlanSkeleton = () => (
+  <>
+    <View style={[styles.heroSkeleton, { backgroundColor: useTheme().colors.border }]} />
+    <SkeletonList />
+  </>
+);
+
 /** There is nothing to install, or it is not known yet whether there is. */
 export const NoUpdateView = ({ device }: { device: Device }) => {
   const { t } = useTranslation();
@@ -85,7 +95,11 @@ export const NoUpdateView = ({ device }: { device: Device }) => {
   );
   return (
     <UpdateLayout device={device} actions={actions}>
-      {isChecking && !hasManifest ? <SkeletonList /> : <EmptyState {...description} />}
+      {isChecking && !hasManifest ? <PlanSkeleton /> : <EmptyState {...description} />}
     </UpdateLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  heroSkeleton: { borderRadius: radii.hero, height: 122 },
+});

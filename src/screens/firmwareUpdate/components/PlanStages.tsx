@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useRedux';
 import { sumSizeBytes } from '../../../lib/collections';
 import { formatSize } from '../../../lib/formatting';
-import type { RootState } from '../../../redux/store';
 import { selectDeviceConnectionStatus } from '../../../redux/deviceSelectors';
 import { isStoredPackage, type UpdatePlan } from '../../../redux/firmwareSelectors';
 import { selectDownloadFailure, selectPackageDownload } from '../../../redux/firmwareSlice';
+import type { RootState } from '../../../redux/store';
 import type { Device } from '../../../types/devices';
 import { StageCard, StageRow, type Stage } from './StageRow';
 

@@ -26,5 +26,5 @@ export const ReleaseNotes = ({ firmwarePackage }: { firmwarePackage: FirmwarePac
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: 14 },
-  paragraphs: { gap: spacing.xs },
+  paragraphs: { gap: 6 },
 });
