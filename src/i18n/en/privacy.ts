@@ -13,7 +13,7 @@ type Disclosures<RequestName extends string> = Record<
 
 export const privacy = {
   title: 'Privacy',
-  summaryTitle: 'No accounts, no analytics, no location',
+  summaryTitle: 'No accounts, analytics or location',
   summary:
     'Your devices and logs stay on this phone. A log leaves it only when you send or share it. Every request that Roundout makes is listed below.',
   internetSection: 'Over the internet',
@@ -26,13 +26,17 @@ export const privacy = {
     fetchPackages: {
       title: 'Update list',
       detail:
-        'About once an hour at most when you open the app or get online, and whenever you check for or download an update. It is the same list for everyone.',
+        'When you open the app or get online, if the last check is over an hour old. Also when you check for updates, and after a refused or damaged download.',
     },
     downloadPackage: {
       title: 'Update packages',
-      detail: 'For an update that you download. The server sees which package you asked for.',
+      detail:
+        'When you download an update, and again if its saved copy is damaged. The server sees which package was asked for.',
     },
-    fetchVideos: { title: 'Video list', detail: 'When you open or refresh Videos.' },
+    fetchVideos: {
+      title: 'Video list',
+      detail: 'When you open or refresh Videos, or the internet comes or goes while it is open.',
+    },
     thumbnail: {
       title: 'Video thumbnails',
       detail: 'While Videos shows them, from the addresses in the video list.',
@@ -44,19 +48,19 @@ export const privacy = {
     checkHealth: {
       title: 'Internet check',
       detail:
-        'An empty request to the maker while logs wait to be sent. An iPhone or iPad also repeats it while the app is open: every minute, or every 5 seconds without internet.',
+        'An empty request to the maker while logs wait to be sent and the connection is in doubt. An iPhone or iPad also repeats it while the app is open: every minute, or every 5 seconds without internet.',
     },
   } satisfies Disclosures<
     keyof (SupportUpload & UpdateManifest & VideoCatalog) | 'stream' | 'thumbnail'
   >,
   internetNote:
-    'These go to the device’s maker, or to the addresses in its lists. Like any server, they see your IP address and the app’s basic software details. Roundout adds no serial, firmware version or phone identifier.',
+    'These go to the device’s maker, or to the addresses in its lists. Like any server, they see your IP address and the app’s basic software details. Beyond what is in the logs and note that you send, no request has a serial, an installed version or a phone identifier.',
   deviceSection: 'On the device’s Wi-Fi',
   deviceRequests: {
     probeDevice: {
       title: 'Connection check',
       detail:
-        'Reads the model, serial and firmware version. It runs when you connect, when you open the app or change networks with a device saved, around each transfer, and every 10 seconds on screens that show the connection.',
+        'Reads the model, serial and firmware version. It runs when you connect, when you open the app or change networks with a device saved, around each transfer and device page, and every 10 seconds on screens that show the connection.',
     },
     listLogs: { title: 'Log list', detail: 'When you open a connected device or its logs.' },
     downloadLog: { title: 'Log downloads', detail: 'For the logs that you download.' },

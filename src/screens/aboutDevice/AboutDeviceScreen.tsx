@@ -37,7 +37,8 @@ export const AboutDeviceScreen = ({ navigation, route }: RootScreenProps<'AboutD
         </ActionBar>
       }
     >
-      <ScrollContent>
+      {/* It holds no controls, so a hardware keyboard needs the view itself to take focus. */}
+      <ScrollContent tabIndex={0}>
         <HeroCard gradient={family} style={isWide && styles.wideHero}>
           <View style={isWide && styles.widePart}>
             <Text variant="caption" color="onHeroMuted">

@@ -31,7 +31,8 @@ export const PrivacyScreen = () => {
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader title={t('privacy.title')} />}>
-      <ScrollContent>
+      {/* It holds no controls, so a hardware keyboard needs the view itself to take focus. */}
+      <ScrollContent tabIndex={0}>
         <Card style={styles.summary}>
           <IconTile icon="shield-checkmark-outline" />
           <Text role="heading" variant="heading">

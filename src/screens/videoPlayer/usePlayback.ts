@@ -40,8 +40,10 @@ export function usePlayback(streamUrl: string) {
   }, [isOffline]);
 
   // A failed player can still report that it has stopped buffering.
-  const setBuffering = (isBuffering: boolean) =>
-    setPlayerState(state => (state === 'failed' ? state : isBuffering ? 'buffering' : 'ready'));
+  const setBuffering = (isBuffering: boolean) => {
+    const nextState = isBuffering ? 'buffering' : 'ready';
+    setPlayerState(state => (state === 'failed' ? state : nextState));
+  };
 
   const videoProps: ReactVideoProps = {
     source: { uri: streamUrl, startPosition: attempt.startPositionMs },
@@ -49,7 +51,14 @@ export function usePlayback(streamUrl: string) {
     onReadyForDisplay: () => setBuffering(false),
     onEnd: () => setBuffering(false),
     onError: () => setPlayerState('failed'),
-    onProgress: ({ currentTime }) => (positionMs.current = Math.floor(currentTime * 1000)),
+    onProgress: ({ currentTime }) => {
+      const currentPositionMs = Math.floor(currentTime * 1000);
+      // iOS can report an empty buffer while it goes on playing, which must not time out.
+      if (currentPositionMs > positionMs.current) {
+        setBuffering(false);
+      }
+      positionMs.current = currentPositionMs;
+    },
   };
   const status: PlaybackStatus = isOffline && playerState !== 'ready' ? 'offline' : playerState;
   const hasFailed = playerState === 'failed';

@@ -49,6 +49,7 @@ export const VideosScreen = ({
     <Screen header={<TabHeader title={t('videos.title')} />}>
       <VideoList
         videos={visibleVideos}
+        family={family}
         header={
           <View style={styles.header}>
             <VideoFilters filter={{ family, category }} onChange={changeFilter} />

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { Screen, ScrollContent } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonList } from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -18,6 +17,7 @@ import type { WebViewHandle } from '../../types/platformModules';
 import { DevicePage } from './components/DevicePage';
 import { LoadProgress } from './components/LoadProgress';
 import { PageProblemCover } from './components/PageProblemCover';
+import { PageSkeleton } from './components/PageSkeleton';
 import { usePageLifecycle } from './usePageLifecycle';
 
 export const WebInterfaceScreen = ({ navigation, route }: RootScreenProps<'WebInterface'>) => {
@@ -85,11 +85,7 @@ export const WebInterfaceScreen = ({ navigation, route }: RootScreenProps<'WebIn
             onFailure={reportFailure}
           />
         )}
-        {!isMounted && !problem && (
-          <ScrollContent contentContainerStyle={styles.skeleton}>
-            <SkeletonList />
-          </ScrollContent>
-        )}
+        {!isMounted && !problem && <PageSkeleton />}
         {isVerifyingReload && <LoadProgress />}
         {problem && <PageProblemCover device={device} problem={problem} onRetry={retryPage} />}
       </View>
@@ -100,5 +96,4 @@ export const WebInterfaceScreen = ({ navigation, route }: RootScreenProps<'WebIn
 const styles = StyleSheet.create({
   pageControls: { flexDirection: 'row', marginRight: -spacing.md },
   body: { flex: 1 },
-  skeleton: { paddingTop: spacing.lg },
 });

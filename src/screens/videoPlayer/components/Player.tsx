@@ -14,7 +14,8 @@ export const Player = ({ video }: { video: CatalogVideo }) => {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={hasProblem} style={styles.fill}>
+      {/* If this view were flattened, a change of `aria-hidden` would detach the native player. */}
+      <View aria-hidden={hasProblem} collapsable={false} style={styles.fill}>
         {/* After a timeout, the stream must not start to play behind the error. */}
         {!hasFailed && (
           <Video

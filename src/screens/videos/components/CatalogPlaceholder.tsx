@@ -1,4 +1,6 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { SkeletonList } from '../../../components/Skeleton';
 import { MAX_VIDEO_COUNT } from '../../../constants/limits';
@@ -11,6 +13,16 @@ import {
 } from '../../../redux/videoSelectors';
 import { refreshCatalog } from '../../../services/videos/refreshCatalog';
 import { ROW_THUMBNAIL_STYLE } from './VideoThumbnail';
+
+/** The share of the window's height that is left between the filters and the tab bar. */
+const MESSAGE_HEIGHT_FRACTION = 0.55;
+
+/** FlashList does not stretch its empty component, so the message has a height of its own. */
+const ListMessage = (props: ComponentProps<typeof EmptyState>) => (
+  <View style={{ minHeight: useWindowDimensions().height * MESSAGE_HEIGHT_FRACTION }}>
+    <EmptyState {...props} />
+  </View>
+);
 
 /** The loading, offline, error and empty states, for when there are no rows. */
 export const CatalogPlaceholder = ({ onClearFilter }: { onClearFilter: () => void }) => {
@@ -28,7 +40,7 @@ export const CatalogPlaceholder = ({ onClearFilter }: { onClearFilter: () => voi
 
   if (catalog?.videos.length) {
     return (
-      <EmptyState
+      <ListMessage
         icon="funnel-outline"
         title={t('videos.noMatchTitle')}
         message={t('videos.noMatchMessage')}
@@ -38,7 +50,7 @@ export const CatalogPlaceholder = ({ onClearFilter }: { onClearFilter: () => voi
   }
   if (problem && areRecordsLoaded) {
     return (
-      <EmptyState
+      <ListMessage
         icon={problem === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
         tone={problem === 'offline' ? 'accent' : 'danger'}
         title={t(`videos.problemTitles.${problem}`)}
@@ -49,7 +61,7 @@ export const CatalogPlaceholder = ({ onClearFilter }: { onClearFilter: () => voi
   }
   if (catalog) {
     return (
-      <EmptyState
+      <ListMessage
         icon="play-circle-outline"
         title={t('videos.emptyTitle')}
         message={t('videos.emptyMessage')}

@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, CardSegment } from '../../../components/Card';
 import { useScrollPadding } from '../../../components/Screen';
+import type { DeviceFamily } from '../../../constants/deviceFamilies';
 import { spacing } from '../../../constants/theme';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLayoutClass } from '../../../hooks/useLayout';
@@ -36,17 +37,24 @@ const renderGridCell = ({ item, index }: ListRenderItemInfo<CatalogVideo>) => (
 
 interface VideoListProps {
   videos: CatalogVideo[];
+  /** Another screen can change it, and the list then returns to the filters at its top. */
+  family: DeviceFamily | undefined;
   header: ReactElement;
   placeholder: ReactElement;
 }
 
 /** A card of rows on a phone, and a grid in a wide window. */
-export const VideoList = ({ videos, header, placeholder }: VideoListProps) => {
+export const VideoList = ({ videos, family, header, placeholder }: VideoListProps) => {
   const dispatch = useAppDispatch();
   const { isCompact, isWide } = useLayoutClass();
   const { runAction: refreshList, isPending } = useAsyncAction(() => dispatch(refreshCatalog()));
   const listRef = useRef<FlashListRef<CatalogVideo>>(null);
+  const columnCount = isWide ? GRID_COLUMN_COUNT : 1;
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [family]);
 
   const renderRow = useCallback(
     ({ item, index }: ListRenderItemInfo<CatalogVideo>) => (
@@ -59,10 +67,12 @@ export const VideoList = ({ videos, header, placeholder }: VideoListProps) => {
 
   return (
     <FlashList
+      // The rows would keep the heights that they had in the grid.
+      key={columnCount}
       ref={listRef}
       data={videos}
       keyExtractor={getVideoKey}
-      numColumns={isWide ? GRID_COLUMN_COUNT : 1}
+      numColumns={columnCount}
       renderItem={isWide ? renderGridCell : renderRow}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}

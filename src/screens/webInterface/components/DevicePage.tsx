@@ -7,6 +7,7 @@ import { probeConnection } from '../../../services/connection/checkConnection';
 import type { WebViewHandle } from '../../../types/platformModules';
 import { useOriginLock } from '../useOriginLock';
 import { LoadProgress } from './LoadProgress';
+import { PageSkeleton } from './PageSkeleton';
 
 /**
  * Every device has the same origin. Android's `incognito` keeps localStorage, and an older system
@@ -19,6 +20,9 @@ const CLEAR_STORAGE_SCRIPT = `
   }
   true;
 `;
+
+/** The first page shows from this progress on, because one slow resource can delay the rest. */
+const CONTENT_LOAD_FRACTION = 0.5;
 
 /** Replaces the library's own loading and error views. */
 const renderNothing = () => <></>;
@@ -41,6 +45,10 @@ export const DevicePage = ({
   const dispatch = useAppDispatch();
   const { WebView } = useDependencies().platformModules;
   const [loadFraction, setLoadFraction] = useState(0);
+  const [hasContent, setHasContent] = useState(false);
+  if (!hasContent && loadFraction >= CONTENT_LOAD_FRACTION) {
+    setHasContent(true);
+  }
   const originLockProps = useOriginLock({
     webViewRef,
     isSuspended: isCovered,
@@ -73,6 +81,7 @@ export const DevicePage = ({
         onContentProcessDidTerminate={onFailure}
         onRenderProcessGone={onFailure}
       />
+      {!hasContent && <PageSkeleton />}
       {loadFraction < 1 && <LoadProgress fraction={loadFraction} />}
     </SafeAreaView>
   );
