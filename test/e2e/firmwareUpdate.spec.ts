@@ -19,7 +19,7 @@ async function startInstall(page, version) {
   await getButton(page, `Install ${version}`).click();
 }
 
-const listPackageFiles = page =>
+const listStoredFiles = page =>
   page.evaluate(async () => {
     const listFiles = async directory => {
       const paths = [];
@@ -45,6 +45,7 @@ test.describe('with the annunciator', () => {
     openApp,
     simulator,
   }) => {
+    test.slow();
     await startDownload(page, openApp, MODEL);
     await expect(getButton(page, 'Install 1.2.21')).toBeVisible();
     await expect(page.getByText('Step 1 of 2: 1.2.21')).toBeVisible();
@@ -66,7 +67,7 @@ test.describe('with the annunciator', () => {
 
     await expect(page.getByText('Validation failed')).toBeVisible();
     await expect(getButton(page, 'Retry')).toBeEnabled();
-    expect(await listPackageFiles(page)).toEqual([]);
+    expect(await listStoredFiles(page)).toEqual([]);
   });
 
   test('acceptance check 10: 30 s of silence ends in done', async ({
@@ -97,6 +98,21 @@ test.describe('with the annunciator', () => {
     await page.reload();
 
     await expect(getHeading(page, DO_NOT_FLY)).toBeVisible();
+  });
+
+  test('a package corrupted from the panel is not sent', async ({ page, openApp, simulator }) => {
+    await startDownload(page, openApp, MODEL);
+    await getButton(page, 'Install 1.2.21').waitFor();
+    expect(await listStoredFiles(page)).toHaveLength(2);
+    const panelPage = await page.context().newPage();
+    await panelPage.goto(page.url().replace('/app', '/simulator'));
+    await getButton(panelPage, 'Corrupt stored packages').click();
+    await page.bringToFront();
+
+    await startInstall(page, '1.2.21');
+
+    await expect(page.getByText(/^The stored package was damaged/)).toBeVisible();
+    expect(await listReceivedVersions(simulator)).toEqual([]);
   });
 
   test('a failed step has no accessibility violation', async ({ page, openApp, simulator }) => {

@@ -1,5 +1,6 @@
 import { FAULT_GROUP_NAMES, FAULT_GROUPS, NO_FAULTS } from '../../simulator/simulatorControl';
 import { Button, Card, createOptions, SelectField, TextField } from './controls';
+import { corruptStoredPackages } from './corruptStoredPackages';
 import type { SectionProps } from './useSimulator';
 
 export const FaultsSection = ({ state, updateState }: SectionProps) => {
@@ -38,6 +39,13 @@ export const FaultsSection = ({ state, updateState }: SectionProps) => {
           value={state.faultyFileName ?? ''}
           placeholder="Any file name"
           onCommit={fileName => updateState({ faultyFileName: fileName || null })}
+        />
+      </div>
+      <div>
+        <Button
+          icon="bug-outline"
+          label="Corrupt stored packages"
+          onClick={corruptStoredPackages}
         />
       </div>
     </Card>
