@@ -101,7 +101,8 @@ export const selectUpdatePlan = createSelector(
 );
 
 export function selectUpdateStatus(state: RootState, deviceId: string): UpdateStatus {
-  if (selectDeviceInstall(state, deviceId)) {
+  // A wait that the launch resumed counts as unverified.
+  if (selectDeviceInstall(state, deviceId)?.sentPackage) {
     return 'installing';
   }
   if (selectInstallWarning(state, deviceId)) {

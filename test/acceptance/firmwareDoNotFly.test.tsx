@@ -60,6 +60,7 @@ describe('"Do not fly"', () => {
     await app.restartApp();
 
     expect(queryWarning()).toBeOnTheScreen();
+    expect(screen.getByText('Update not verified')).toBeOnTheScreen();
   });
 
   it.each([[['unverifiedInstall']], [['device']], [['unverifiedInstall', 'device']]])(
