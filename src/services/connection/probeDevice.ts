@@ -39,11 +39,13 @@ export const recordDeviceIdentity =
   async (dispatch, getState) => {
     const device = selectDeviceByIdentity(getState(), identity);
     if (device) {
-      // A failed write does not make the device unreachable, and the next probe writes again.
-      await Promise.allSettled([
-        dispatch(updateSavedDevice(identity)),
-        dispatch(resolveUnverifiedInstall(device.id, identity.firmwareVersion)),
-      ]);
+      try {
+        // The warning comes first: a saved version offers the next step, so it must be verified.
+        await dispatch(resolveUnverifiedInstall(device.id, identity.firmwareVersion));
+        await dispatch(updateSavedDevice(identity));
+      } catch {
+        // A failed write does not make the device unreachable, and the next probe writes again.
+      }
     }
     dispatch(probeSucceeded({ identity, checkedAt: getCheckedAt() }));
   };

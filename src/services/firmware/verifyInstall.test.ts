@@ -97,6 +97,17 @@ describe('the result of an install', () => {
     expect(app.getNotice()).toEqual({ type: 'resultNotSaved', version: '3.2.0' });
     expect(app.getWarnings()).toHaveLength(1);
   });
+
+  it('does not lead to step 2 while it cannot be saved', async () => {
+    const app = await launchReadyApp();
+    const install = app.startInstall();
+    await app.advanceToPhase('verifying');
+
+    app.phone.operations.failWhen(({ args }) => JSON.stringify(args).includes('unverifiedInstall'));
+    await advanceUntilSettled(install);
+
+    expect(app.getNextPackage().version).toBe('1.2.21');
+  });
 });
 
 describe('the wait for the device', () => {
