@@ -2,6 +2,7 @@ import { advanceTime, advanceUntilSettled } from '../../../test/support/advanceT
 import { TEST_PACKAGE_SIZE_BYTES } from '../../../test/support/createTestPhone';
 import { launchReadyApp, withdrawPackage } from '../../../test/support/firmwareUpdates';
 import { readStoredRecords } from '../../../test/support/seedPhone';
+import { waitForDuration } from '../runtime/timeouts';
 import { checkManifest } from './checkManifest';
 
 const countReceivedBytes = ({ devices }) =>
@@ -173,6 +174,18 @@ describe('installFirmwareStep sends nothing', () => {
     await app.install();
 
     expectRefusal(app, 'packageWithdrawn');
+  });
+
+  it('when the phone joins another device while the warning waits for its write', async () => {
+    const app = await launchReadyApp('radar400', { operatingSystem: 'ios' });
+    void app.dependencies.runRecordWrite(() => waitForDuration(20_000));
+    const install = app.startInstall();
+    await advanceTime(10_000);
+
+    app.world.applyPatch({ network: 'announcer500' });
+    await advanceUntilSettled(install);
+
+    expectRefusal(app, 'notConnected');
   });
 
   it('when the warning cannot be stored', async () => {

@@ -61,8 +61,9 @@ const sendAndVerify =
     let wasDeclined = false;
     try {
       await wifiBinding.runBound(async () => {
+        const checkTimeMs = Date.now();
         await dispatch(confirmInstallTarget(device));
-        await dispatch(recordInstallStart(device, storedPackage));
+        await dispatch(recordInstallStart(device, storedPackage, checkTimeMs));
         hasStarted = true;
         await dispatch(uploadPackage(storedPackage));
       });

@@ -16,6 +16,9 @@ import { confirmDeviceIdentity } from '../connection/probeDevice';
 import { getStartChanges } from './installRecords';
 import { createUpdateRun } from './updateRun';
 
+/** Longer than three probes with their delays. */
+const MAX_TARGET_CHECK_AGE_MS = 15_000;
+
 class InstallRefusedError extends Error {
   constructor(
     readonly reason: InstallRefusal,
@@ -63,12 +66,27 @@ export const confirmInstallTarget =
     }
   };
 
+/** While the app is suspended or waits for a write, the phone can join another device's Wi-Fi. */
+function assertRecentTargetCheck(checkTimeMs: number): void {
+  // `performance.now()` stops while the phone sleeps.
+  const ageMs = Math.abs(Date.now() - checkTimeMs);
+  if (ageMs > MAX_TARGET_CHECK_AGE_MS) {
+    const message = `Target check is ${ageMs} ms old, expected at most ${MAX_TARGET_CHECK_AGE_MS}`;
+    throw new InstallRefusedError('notConnected', message);
+  }
+}
+
 /** Stores the warning, so that the next launch shows it if the app is killed from here on. */
 export const recordInstallStart =
-  (device: Device, { id: packageId, sha256, version }: StoredPackage): AppThunk =>
+  (
+    device: Device,
+    { id: packageId, sha256, version }: StoredPackage,
+    checkTimeMs: number,
+  ): AppThunk =>
   (dispatch, _getState, { platformModules }) =>
     dispatch(
       commitRecordChanges(state => {
+        assertRecentTargetCheck(checkTimeMs);
         // Checked here again, after every manifest that was saved during the other checks.
         const { plan } = getNextStep(state, device.id, packageId);
         const install: UnverifiedInstall = {
