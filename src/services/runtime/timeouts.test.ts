@@ -57,4 +57,24 @@ describe('runWithTimeout', () => {
 
     expect(request.errorCode).toBeNull();
   });
+
+  it('does not start counting on progress in the background', async () => {
+    const request = startRequest();
+    request.phone.system.setAppState('background');
+
+    request.restartTimer();
+    await advanceTime(60_000);
+
+    expect(request.errorCode).toBeNull();
+  });
+
+  it('counts again from the return to the foreground', async () => {
+    const request = startRequest();
+    request.phone.system.setAppState('background');
+
+    request.phone.system.setAppState('active');
+    await advanceTime(1_000);
+
+    expect(request.errorCode).toBe('timeout');
+  });
 });

@@ -25,14 +25,12 @@ export function createTimeoutRunner(appState: AppStateModule) {
 
     const restartTimer = () => {
       clearTimeout(timer);
-      if (!hasSettled) {
+      // Timers stop in the background and fire on return, before the progress made meanwhile arrives.
+      if (!hasSettled && appState.currentState !== 'background') {
         timer = setTimeout(abortRequest, timeoutMs);
       }
     };
-    // Timers stop in the background and fire on return, before the progress made meanwhile arrives.
-    const subscription = appState.addEventListener('change', status =>
-      status === 'background' ? clearTimeout(timer) : restartTimer(),
-    );
+    const subscription = appState.addEventListener('change', restartTimer);
     signal?.addEventListener('abort', abortRequest);
     restartTimer();
 
