@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compareStrings } from '../lib/collections';
+import type { LogFile } from '../types/logs';
 import {
   getUploadId,
   type UploadBatch,
@@ -33,21 +34,42 @@ function getFileState(result: UploadResult | undefined): BatchFile['state'] {
   return result.failureCause ? 'failed' : 'uploaded';
 }
 
+/** Not stored. It keeps a file with an unreadable record in its batch, and out of the queue. */
+function createUnreadableResult(
+  batch: UploadBatch,
+  fileId: string,
+  logFile: LogFile | undefined,
+): UploadResult {
+  return {
+    id: getUploadId({ batchId: batch.id, fileId }),
+    batchId: batch.id,
+    fileName: logFile?.remoteName ?? fileId,
+    sizeBytes: logFile?.sizeBytes ?? 0,
+    settledAt: batch.createdAt,
+    failureCause: 'unexpected',
+  };
+}
+
 /** A deleted log stays in its batch only if support received it. */
 function getBatchFiles(
   batch: UploadBatch,
   results: RecordTable<'uploadResult'>,
   logFiles: RecordTable<'logFile'>,
+  unreadableIds: ReadonlySet<string>,
 ): BatchFile[] {
   return batch.fileIds.flatMap(fileId => {
     const target = { batchId: batch.id, fileId };
-    const result = results[getUploadId(target)];
+    const uploadId = getUploadId(target);
     const logFile = logFiles[fileId];
+    const isUnreadable = unreadableIds.has(fileId) || unreadableIds.has(uploadId);
+    const result =
+      results[uploadId] ??
+      (isUnreadable ? createUnreadableResult(batch, fileId, logFile) : undefined);
     const file = { ...target, result, state: getFileState(result) };
     if (logFile) {
       return { ...file, fileName: logFile.remoteName, sizeBytes: logFile.sizeBytes };
     }
-    return result && file.state === 'uploaded'
+    return result && (file.state === 'uploaded' || isUnreadable)
       ? { ...file, fileName: result.fileName, sizeBytes: result.sizeBytes }
       : [];
   });
@@ -69,6 +91,15 @@ function summarizeBatch(batch: UploadBatch, files: BatchFile[], isSending: boole
   return { batch, state, files, queuedCount, uploadedCount, failedCount };
 }
 
+/** Of logs and of results, whose ids never coincide. */
+const selectUnreadableIds = createSelector(
+  [
+    (state: RootState) => state.launch.unreadableIds.logFile,
+    (state: RootState) => state.launch.unreadableIds.uploadResult,
+  ],
+  (logFileIds, resultIds) => new Set([...(logFileIds ?? []), ...(resultIds ?? [])]),
+);
+
 /** The batches that have files, newest first. */
 export const selectBatchSummaries = createSelector(
   [
@@ -76,14 +107,16 @@ export const selectBatchSummaries = createSelector(
     (state: RootState) => state.records.uploadResult,
     (state: RootState) => state.records.logFile,
     (state: RootState) => state.uploads.sendingBatchId,
+    selectUnreadableIds,
   ],
-  (batches, results, logFiles, sendingBatchId) =>
+  (batches, results, logFiles, sendingBatchId, unreadableIds) =>
     Object.values(batches)
       .reverse()
       .sort((left, right) => compareStrings(right.createdAt, left.createdAt))
-      .map(batch =>
-        summarizeBatch(batch, getBatchFiles(batch, results, logFiles), batch.id === sendingBatchId),
-      )
+      .map(batch => {
+        const files = getBatchFiles(batch, results, logFiles, unreadableIds);
+        return summarizeBatch(batch, files, batch.id === sendingBatchId);
+      })
       .filter(summary => summary.files.length > 0),
 );
 
@@ -108,11 +141,13 @@ export const selectQueuedFileIds = createSelector(
     ),
 );
 
-/** The batch's failed files, except those that another batch has queued since. */
+/** The batch's failed files that have a log, except those that another batch has queued since. */
 export const selectResendableFiles = createSelector(
-  [selectBatchSummary, selectQueuedFileIds],
-  (summary, queuedFileIds) =>
-    summary?.files.filter(file => file.state === 'failed' && !queuedFileIds.has(file.fileId)) ?? [],
+  [selectBatchSummary, selectQueuedFileIds, (state: RootState) => state.records.logFile],
+  (summary, queuedFileIds, logFiles) =>
+    summary?.files.filter(
+      ({ fileId, state }) => state === 'failed' && logFiles[fileId] && !queuedFileIds.has(fileId),
+    ) ?? [],
 );
 
 const selectBatchFileIds = createSelector(
