@@ -14,6 +14,8 @@ interface UploadsState {
   activeUpload: ActiveUpload | null;
   /** By upload id. A pause keeps the count, so it neither uses nor restores a retry. */
   usedRetryCounts: Record<string, number>;
+  /** By upload id: the attempts that sent bytes and were then paused for the Wi-Fi binding. */
+  interruptionCounts: Record<string, number>;
   /** Why the last run of the queue left files queued. */
   pauseReason: UploadPauseReason | null;
 }
@@ -22,6 +24,7 @@ const initialState: UploadsState = {
   sendingBatchId: null,
   activeUpload: null,
   usedRetryCounts: {},
+  interruptionCounts: {},
   pauseReason: null,
 };
 
@@ -52,9 +55,14 @@ export const uploadsSlice = createSlice({
         state.usedRetryCounts[uploadId] = (state.usedRetryCounts[uploadId] ?? 0) + 1;
       }
     },
+    uploadInterrupted(state, action: PayloadAction<UploadTarget>) {
+      const uploadId = getUploadId(action.payload);
+      state.interruptionCounts[uploadId] = (state.interruptionCounts[uploadId] ?? 0) + 1;
+    },
     uploadSettled(state, action: PayloadAction<UploadTarget>) {
       state.activeUpload = null;
       delete state.usedRetryCounts[getUploadId(action.payload)];
+      delete state.interruptionCounts[getUploadId(action.payload)];
     },
     uploadQueueStopped(state, action: PayloadAction<UploadPauseReason | null>) {
       state.pauseReason = action.payload;
@@ -71,6 +79,7 @@ export const {
   batchStarted,
   batchStopped,
   uploadAttemptStarted,
+  uploadInterrupted,
   uploadProgressed,
   uploadQueueStopped,
   uploadRetryScheduled,

@@ -1,12 +1,19 @@
 import { REQUEST_TIMEOUT_MS } from '../../constants/timeouts';
 import { AppError, getErrorCode, isConnectionError } from '../../lib/AppError';
-import { uploadProgressed, type UploadPauseReason } from '../../redux/uploadsSlice';
+import {
+  uploadInterrupted,
+  uploadProgressed,
+  type UploadPauseReason,
+} from '../../redux/uploadsSlice';
 import type { LogFile } from '../../types/logs';
-import type { UploadBatch, UploadFailureCause } from '../../types/uploads';
+import { getUploadId, type UploadBatch, type UploadFailureCause } from '../../types/uploads';
 import type { AppThunk } from '../appDependencies';
 import { createProgressReporter } from '../runtime/progressReporter';
 
 const HEALTH_TIMEOUT_MS = 10_000;
+
+/** An open Device Hub binds every 10 s, so without a limit a failing file would be sent forever. */
+const MAX_INTERRUPTION_COUNT = 10;
 
 export type AttemptOutcome =
   | { status: 'uploaded'; referenceCode: string }
@@ -39,7 +46,12 @@ function classifyFailure(error: unknown): AttemptOutcome {
 }
 
 const postLogFile =
-  (batch: UploadBatch, logFile: LogFile, signal: AbortSignal): AppThunk<Promise<string>> =>
+  (
+    batch: UploadBatch,
+    logFile: LogFile,
+    signal: AbortSignal,
+    onBytesSent: () => void,
+  ): AppThunk<Promise<string>> =>
   async (dispatch, _getState, { fileStorage, runWithTimeout, supportUpload }) => {
     const request = {
       batchId: batch.id,
@@ -59,6 +71,7 @@ const postLogFile =
         supportUpload.uploadFile(request, {
           signal: requestSignal,
           onProgress(transferredBytes) {
+            onBytesSent();
             restartTimer();
             reportProgress(transferredBytes);
           },
@@ -70,21 +83,30 @@ const postLogFile =
 /** Sends one request. Never rejects. The outcome has no meaning if `signal` was aborted. */
 export const attemptUpload =
   (batch: UploadBatch, logFile: LogFile, signal: AbortSignal): AppThunk<Promise<AttemptOutcome>> =>
-  async (dispatch, _getState, { wifiBinding }) => {
+  async (dispatch, getState, { wifiBinding }) => {
+    const target = { batchId: batch.id, fileId: logFile.id };
     const hasOverlappedBinding = wifiBinding.trackOverlap();
+    let hasSentBytes = false;
     try {
-      const referenceCode = await dispatch(postLogFile(batch, logFile, signal));
+      const referenceCode = await dispatch(
+        postLogFile(batch, logFile, signal, () => (hasSentBytes = true)),
+      );
       return { status: 'uploaded', referenceCode };
     } catch (error) {
       // A captive portal's login page is not the vendor's response either.
-      const canBeNetworkFault =
-        isConnectionError(error) || getErrorCode(error) === 'invalidResponse';
-      if (
-        canBeNetworkFault &&
-        (hasOverlappedBinding() || !(await dispatch(checkVendorHealth(signal))))
-      ) {
-        return { status: 'paused', reason: hasOverlappedBinding() ? 'wifiBinding' : 'offline' };
+      if (!isConnectionError(error) && getErrorCode(error) !== 'invalidResponse') {
+        return classifyFailure(error);
       }
-      return classifyFailure(error);
+      const interruptionCount = getState().uploads.interruptionCounts[getUploadId(target)] ?? 0;
+      const isOverLimit = hasSentBytes && interruptionCount >= MAX_INTERRUPTION_COUNT;
+      if (hasOverlappedBinding() && !isOverLimit) {
+        if (hasSentBytes) {
+          dispatch(uploadInterrupted(target));
+        }
+        return { status: 'paused', reason: 'wifiBinding' };
+      }
+      return (await dispatch(checkVendorHealth(signal)))
+        ? classifyFailure(error)
+        : { status: 'paused', reason: hasOverlappedBinding() ? 'wifiBinding' : 'offline' };
     }
   };

@@ -5,6 +5,8 @@ import {
   SLOW_LOG,
   SLOW_RATE,
 } from '../../../test/support/uploads';
+import { PROBE_INTERVAL_MS } from '../../constants/timeouts';
+import { probeConnection } from '../connection/checkConnection';
 
 const getAttemptGapsSec = ({ uploadAttempts }) =>
   uploadAttempts
@@ -136,6 +138,27 @@ describe('a request without a response', () => {
     await app.sendLogs();
     await advanceUntil(() => app.vendor.uploadAttempts.length > 4);
     await advanceTime(1_000);
+
+    expect(app.getUploadStates()).toEqual(['queued']);
+  });
+
+  it('fails in the end if every attempt sends bytes and overlaps a probe', async () => {
+    const app = await launchAppWithStoredLogs(1, { network: 'radar400', uploadFault: 'timeout' });
+    setInterval(() => app.dispatch(probeConnection()), PROBE_INTERVAL_MS);
+
+    await app.sendLogs();
+    await advanceTime(30 * 60_000);
+
+    expect(app.getFailureCauses()).toEqual(['timeout']);
+  });
+
+  it('stays queued for as long as the Wi-Fi binding blocks it', async () => {
+    const app = await launchAppWithStoredLogs(1, { network: 'announcer1000' });
+    void app.getDependencies().wifiBinding.runBound(() => new Promise(() => {}));
+    await advanceTime();
+
+    await app.sendLogs();
+    await advanceTime(30 * 60_000 + 5_000);
 
     expect(app.getUploadStates()).toEqual(['queued']);
   });
