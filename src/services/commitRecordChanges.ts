@@ -1,10 +1,43 @@
+import { splitIntoChunks } from '../lib/collections';
 import { recordsChanged } from '../redux/recordsSlice';
 import type { RootState } from '../redux/store';
-import type { RecordChanges } from '../types/records';
+import {
+  RECORD_TYPES,
+  type RecordChanges,
+  type RecordIdLists,
+  type RecordType,
+} from '../types/records';
 import type { AppThunk } from './appDependencies';
+
+/** Record storage removes at most this many records in one transaction. */
+const MAX_REMOVALS_PER_TRANSACTION = 500;
 
 const hasEntries = (lists: Record<string, unknown[] | undefined>) =>
   Object.values(lists).some(list => list?.length);
+
+function groupIdsByType(keys: { type: RecordType; id: string }[]): RecordIdLists {
+  const idLists: RecordIdLists = {};
+  keys.forEach(({ type, id }) => (idLists[type] ??= []).push(id));
+  return idLists;
+}
+
+/** After a failure part-way, the store must not show records that the next launch will lack. */
+const removeRecords =
+  (idLists: RecordIdLists): AppThunk =>
+  async (dispatch, _getState, { recordStorage }) => {
+    const keys = RECORD_TYPES.flatMap(type => (idLists[type] ?? []).map(id => ({ type, id })));
+    let removedCount = 0;
+    try {
+      for (const chunk of splitIntoChunks(keys, MAX_REMOVALS_PER_TRANSACTION)) {
+        await recordStorage.removeRecords(groupIdsByType(chunk));
+        removedCount += chunk.length;
+      }
+    } finally {
+      if (removedCount > 0) {
+        dispatch(recordsChanged({ remove: groupIdsByType(keys.slice(0, removedCount)) }));
+      }
+    }
+  };
 
 /**
  * The only way to change a record. `getChanges` runs after all earlier writes, so it sees their
@@ -21,8 +54,5 @@ export const commitRecordChanges =
         await recordStorage.saveRecords(save);
         dispatch(recordsChanged({ save }));
       }
-      if (hasEntries(remove)) {
-        await recordStorage.removeRecords(remove);
-        dispatch(recordsChanged({ remove }));
-      }
+      await dispatch(removeRecords(remove));
     });
