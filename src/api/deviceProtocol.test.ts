@@ -23,6 +23,12 @@ describe('parseDeviceIdentity', () => {
     expect(identity.firmwareVersion).toBe('1.2.3-beta');
   });
 
+  it.each(['serial', 'firmwareVersion'])('refuses a %s that is too large for a record', field => {
+    const identity = { ...IDENTITY, [field]: '1.2.3-'.padEnd(2_000_000, 'a') };
+
+    expect(() => parseDeviceIdentity(identity)).toThrow(INVALID_RESPONSE);
+  });
+
   it('returns an unknown model', () => {
     expect(parseDeviceIdentity({ ...IDENTITY, model: 'Radar900' }).model).toBe('radar900');
   });

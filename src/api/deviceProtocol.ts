@@ -8,6 +8,7 @@ import { parseDeviceDate } from './parseDeviceDate';
 import {
   byteCountSchema,
   lowercaseTextSchema,
+  MAX_IDENTIFIER_LENGTH,
   parseEntryList,
   parseResponse,
   parseValidEntries,
@@ -38,7 +39,10 @@ const pathSegmentSchema = z
   .max(MAX_PATH_SEGMENT_LENGTH)
   .refine(text => text !== '.' && text !== '..' && !LONE_SURROGATE_PATTERN.test(text));
 
-const versionReportSchema = z.object({ serial: trimmedTextSchema, firmwareVersion: versionSchema });
+const versionReportSchema = z.object({
+  serial: trimmedTextSchema.max(MAX_IDENTIFIER_LENGTH),
+  firmwareVersion: versionSchema,
+});
 
 const identitySchema = versionReportSchema.extend({ model: lowercaseTextSchema });
 

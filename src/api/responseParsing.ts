@@ -1,12 +1,16 @@
 import { z } from 'zod/v3';
 import { AppError } from '../lib/AppError';
 
+/** A serial or a version is stored, and Android cannot read back a record of over 2 MB. */
+export const MAX_IDENTIFIER_LENGTH = 255;
+
 export const trimmedTextSchema = z.string().trim().min(1);
 
 export const lowercaseTextSchema = trimmedTextSchema.toLowerCase();
 
 export const versionSchema = z
   .string()
+  .max(MAX_IDENTIFIER_LENGTH)
   .transform(text => text.trim().replace(/^v/i, ''))
   .pipe(
     z.string().regex(/^\d+\.\d+\.\d+(-[\da-z-]+(\.[\da-z-]+)*)?(\+[\da-z-]+(\.[\da-z-]+)*)?$/i),

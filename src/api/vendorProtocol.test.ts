@@ -79,6 +79,10 @@ describe('parseManifest', () => {
     expect(() => parsePackages({ version: '1.2.3' }, fields)).toThrow(INVALID_RESPONSE);
   });
 
+  it('refuses a package that is too large for a record', () => {
+    expect(() => parsePackages({ notes: 'x'.repeat(2_000_000) })).toThrow(INVALID_RESPONSE);
+  });
+
   it('refuses two packages for one family and version', () => {
     expect(() => parsePackages({}, { version: 'v1.2.21' })).toThrow(INVALID_RESPONSE);
   });

@@ -28,6 +28,9 @@ export const VENDOR_PATHS = {
 /** A captive portal answers with 200, so only this status proves internet access. */
 export const HEALTH_STATUS_CODE = 204;
 
+/** Android cannot read back a record of over 2 MB, and that would fail every later launch. */
+const MAX_PACKAGE_JSON_LENGTH = 200_000;
+
 const VIDEO_FAMILIES = [...DEVICE_FAMILIES, 'all'] as const;
 
 const familyFieldSchema = z.object({ family: lowercaseTextSchema });
@@ -63,6 +66,10 @@ export function parseManifest(body: unknown, vendorApiBaseUrl: string): Manifest
       notes: z.string().nullish(),
       url: createUrlSchema(vendorApiBaseUrl),
     })
+    .refine(
+      fields => JSON.stringify(fields).length <= MAX_PACKAGE_JSON_LENGTH,
+      `Expected a package of at most ${MAX_PACKAGE_JSON_LENGTH} characters`,
+    )
     .transform(({ size, notes, ...fields }) => ({
       ...fields,
       sizeBytes: size,
