@@ -6,14 +6,14 @@ import { SectionLabel } from './SectionLabel';
 
 export interface ListGroup<Item> {
   key: string;
-  /** Without a title, the group has no heading. */
-  title?: string;
+  /** Without a title, the group has no heading. A function is called only for a heading on screen. */
+  title?: string | (() => string);
   detail?: string;
   items: readonly Item[];
 }
 
 type ListEntry<Item> =
-  | { type: 'heading'; title: string; detail?: string; key: string }
+  | { type: 'heading'; title: string | (() => string); detail?: string; key: string }
   | ({ type: 'row'; item: Item } & CardSegmentPosition);
 
 interface GroupedListProps<Item> extends Pick<
@@ -60,7 +60,11 @@ export const GroupedList = <Item,>({
   const renderEntry = useCallback(
     ({ item: entry }: { item: ListEntry<Item> }) =>
       entry.type === 'heading' ? (
-        <SectionLabel title={entry.title} detail={entry.detail} isInList />
+        <SectionLabel
+          title={typeof entry.title === 'string' ? entry.title : entry.title()}
+          detail={entry.detail}
+          isInList
+        />
       ) : (
         <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
           {renderRow(entry.item)}

@@ -5,21 +5,21 @@ function createSelection(onToggle: () => void) {
   const listeners = new Set<() => void>();
   let selectedKeys: ReadonlySet<string> = new Set();
 
-  const replaceKeys = (keys: Iterable<string>) => {
-    selectedKeys = new Set(keys);
+  const setKeys = (keys: ReadonlySet<string>) => {
+    selectedKeys = keys;
     listeners.forEach(listener => listener());
   };
 
   return {
     getKeys: () => selectedKeys,
-    replaceKeys,
+    replaceKeys: (keys: Iterable<string>) => setKeys(new Set(keys)),
     toggleKey(key: string) {
       const keys = new Set(selectedKeys);
       if (!keys.delete(key)) {
         keys.add(key);
       }
       onToggle();
-      replaceKeys(keys);
+      setKeys(keys);
     },
     subscribe(listener: () => void) {
       listeners.add(listener);

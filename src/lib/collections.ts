@@ -24,6 +24,18 @@ export function groupByKey<Item, Key>(
   return groups;
 }
 
+/** Whether both lists have the same keys in the same order. */
+export function haveSameKeys<Item>(
+  left: readonly Item[],
+  right: readonly Item[],
+  getKey: (item: Item) => string,
+): boolean {
+  return (
+    left.length === right.length &&
+    left.every((item, index) => right[index] && getKey(item) === getKey(right[index]))
+  );
+}
+
 export function sumSizeBytes(items: readonly { sizeBytes: number }[]): number {
   return items.reduce((totalBytes, item) => totalBytes + item.sizeBytes, 0);
 }

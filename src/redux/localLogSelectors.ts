@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { groupByKey } from '../lib/collections';
+import { groupByKey, haveSameKeys } from '../lib/collections';
 import { compareLogFiles } from '../lib/logIdentity';
 import type { Device } from '../types/devices';
 import type { LogFile } from '../types/logs';
@@ -17,7 +17,7 @@ export interface DeviceLogGroup {
 }
 
 const haveSameIds = (left: LogFile[], right: LogFile[]) =>
-  left.length === right.length && left.every((logFile, index) => logFile.id === right[index]?.id);
+  haveSameKeys(left, right, logFile => logFile.id);
 
 /** Ignores changes of upload state, or each uploaded file would sort and render the whole list. */
 const groupSortedLogs = lruMemoize(

@@ -3,7 +3,7 @@ import { sumSizeBytes } from '../lib/collections';
 import { getLogKey } from '../lib/logIdentity';
 import type { RemoteLog } from '../types/logs';
 import { isRunActive } from './logDownloadsSlice';
-import { selectRememberedLogKeys, selectStoredLogKeys } from './logSelectors';
+import { isLogStored, selectLogFilesByName, selectRememberedLogKeys } from './logSelectors';
 import type { RootState } from './store';
 
 export const selectLogDownloadRun = (state: RootState, deviceId: string) =>
@@ -57,7 +57,7 @@ export function selectRemoteLogStatus(
   if (run?.status === 'running' && selectRequestedLogKeys(state, deviceId).has(logKey)) {
     return 'waiting';
   }
-  if (selectStoredLogKeys(state, deviceId).has(logKey)) {
+  if (isLogStored(selectLogFilesByName(state, deviceId), log)) {
     // An undated log can be a new one under an old name and size.
     return log.recordedAt ? 'duplicate' : 'none';
   }

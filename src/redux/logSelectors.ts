@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { convertToRemoteLog, getLogKey } from '../lib/logIdentity';
-import type { LogFile } from '../types/logs';
+import { groupByKey } from '../lib/collections';
+import { getLogKey, matchesRemoteLog } from '../lib/logIdentity';
+import type { LogFile, RemoteLog } from '../types/logs';
 import { INITIAL_DEVICE_LOGS } from './deviceLogsSlice';
 import type { RootState } from './store';
 
@@ -22,11 +23,14 @@ export const selectDeviceLogFiles = createSelector(
 export const selectDeviceLogs = (state: RootState, deviceId: string) =>
   state.deviceLogs[deviceId] ?? INITIAL_DEVICE_LOGS;
 
-/** Keys of the device's logs that are on the phone. */
-export const selectStoredLogKeys = createSelector(
-  [selectDeviceLogFiles],
-  logFiles => new Set(logFiles.map(logFile => getLogKey(convertToRemoteLog(logFile)))),
+export const selectLogFilesByName = createSelector([selectDeviceLogFiles], logFiles =>
+  groupByKey(logFiles, logFile => logFile.remoteName),
 );
+
+/** `logFilesByName` is the result of `selectLogFilesByName`. */
+export function isLogStored(logFilesByName: Map<string, LogFile[]>, log: RemoteLog): boolean {
+  return logFilesByName.get(log.name)?.some(logFile => matchesRemoteLog(logFile, log)) ?? false;
+}
 
 export const selectDownloadedLogKeyRecords = createSelector(
   [(state: RootState) => state.records.downloadedLogKeys, selectDeviceIdArgument],
@@ -42,15 +46,12 @@ export const selectRememberedLogKeys = createSelector(
 /** The listed logs that were never downloaded. */
 export const selectNewLogs = createSelector(
   [
-    (state: RootState, deviceId: string) => selectDeviceLogs(state, deviceId).listing,
-    selectStoredLogKeys,
+    (state: RootState, deviceId: string) => selectDeviceLogs(state, deviceId).listing?.logs,
+    selectLogFilesByName,
     selectRememberedLogKeys,
   ],
-  (listing, storedKeys, rememberedKeys) =>
-    (listing?.logs ?? []).filter(log => {
-      const logKey = getLogKey(log);
-      return !storedKeys.has(logKey) && !rememberedKeys.has(logKey);
-    }),
+  (logs = [], logFilesByName, rememberedKeys) =>
+    logs.filter(log => !isLogStored(logFilesByName, log) && !rememberedKeys.has(getLogKey(log))),
 );
 
 const selectUnsentLogFiles = createSelector([selectLogFiles], logFiles =>

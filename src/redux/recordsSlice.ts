@@ -21,7 +21,9 @@ function applyChanges(state: RecordsState, type: RecordType, changes: RecordChan
   if (savedRecords.length === 0 && removedIds.length === 0) {
     return state[type];
   }
-  const table: Record<string, StoredRecord> = { ...state[type] };
+  // On a table of thousands of keys, this loop is faster than a spread.
+  const table: Record<string, StoredRecord | undefined> = {};
+  Object.keys(state[type]).forEach(id => (table[id] = state[type][id]));
   savedRecords.forEach(record => (table[record.id] = record));
   removedIds.forEach(id => delete table[id]);
   return table;

@@ -1,4 +1,5 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { PROGRESS_INTERVAL_MS } from '../constants/timeouts';
 import { connectionSlice } from './connectionSlice';
 import { deviceLogsReducer } from './deviceLogsSlice';
 import { firmwareSlice } from './firmwareSlice';
@@ -6,6 +7,7 @@ import { launchSlice } from './launchSlice';
 import { logDownloadsSlice } from './logDownloadsSlice';
 import { networkSlice } from './networkSlice';
 import { recordsReducer } from './recordsSlice';
+import { transferBatchingMiddleware } from './transferBatching';
 import { uploadsSlice } from './uploadsSlice';
 import { videosSlice } from './videosSlice';
 
@@ -33,6 +35,8 @@ export function createAppStore<Dependencies>(dependencies: Dependencies) {
         // Both development checks walk every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(transferBatchingMiddleware),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: PROGRESS_INTERVAL_MS } }),
   });
 }

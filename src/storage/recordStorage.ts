@@ -1,4 +1,3 @@
-import { z } from 'zod/v3';
 import { AppError } from '../lib/AppError';
 import { splitIntoChunks } from '../lib/collections';
 import type { KeyValueStorageModule } from '../types/platformModules';
@@ -16,8 +15,6 @@ const SCHEMA_VERSION = 1;
 /** Older SQLite accepts at most 999 variables in a query, and AsyncStorage does not split them. */
 const MAX_KEYS_PER_CALL = 500;
 
-const envelopeSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), record: z.unknown() });
-
 export interface LoadedRecords {
   records: RecordLists;
   /** Records that fail validation. They stay in storage. */
@@ -28,8 +25,9 @@ const getStorageKey = (type: RecordType, id: string) => `${type}:${id}`;
 
 function parseRecord(type: RecordType, id: string, text: string): StoredRecord | null {
   try {
-    const record = recordSchemas[type].parse(envelopeSchema.parse(JSON.parse(text)).record);
-    return record.id === id ? record : null;
+    const envelope: { schemaVersion?: unknown; record?: unknown } = JSON.parse(text);
+    const record = recordSchemas[type].parse(envelope.record);
+    return envelope.schemaVersion === SCHEMA_VERSION && record.id === id ? record : null;
   } catch {
     return null;
   }

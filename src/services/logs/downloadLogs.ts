@@ -8,7 +8,7 @@ import {
   logDownloadsSettled,
   type LogDownloadRun,
 } from '../../redux/logDownloadsSlice';
-import { selectStoredLogKeys } from '../../redux/logSelectors';
+import { isLogStored, selectLogFilesByName } from '../../redux/logSelectors';
 import type { Device } from '../../types/devices';
 import type { RemoteLog } from '../../types/logs';
 import type { AppThunk } from '../appDependencies';
@@ -21,12 +21,12 @@ const TASK_NAME = 'downloadLogs';
 const skipStoredLogs =
   (deviceId: string, logs: RemoteLog[]): AppThunk<void> =>
   (dispatch, getState) => {
-    const storedKeys = selectStoredLogKeys(getState(), deviceId);
+    const logFilesByName = selectLogFilesByName(getState(), deviceId);
     const outcomes = selectLogDownloadRun(getState(), deviceId)?.outcomes ?? {};
     const duplicateKeys = logs
-      .filter(log => log.recordedAt !== null)
+      .filter(log => log.recordedAt !== null && isLogStored(logFilesByName, log))
       .map(getLogKey)
-      .filter(logKey => storedKeys.has(logKey) && !outcomes[logKey]);
+      .filter(logKey => !outcomes[logKey]);
     dispatch(
       logDownloadsSettled(
         Object.fromEntries(duplicateKeys.map(logKey => [logKey, { status: 'duplicate' }])),

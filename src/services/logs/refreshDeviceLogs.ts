@@ -1,11 +1,24 @@
 import { REQUEST_TIMEOUT_MS } from '../../constants/timeouts';
 import { getErrorCode } from '../../lib/AppError';
+import { haveSameKeys } from '../../lib/collections';
+import { getLogKey } from '../../lib/logIdentity';
 import { deviceLogsChanged } from '../../redux/deviceLogsSlice';
 import { selectDevice } from '../../redux/deviceSelectors';
+import { selectDeviceLogs } from '../../redux/logSelectors';
+import type { LogListing } from '../../types/logs';
 import type { AppThunk } from '../appDependencies';
 import { confirmDeviceIdentity } from '../connection/probeDevice';
 import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
 import { pruneLogKeys } from './rememberLogKeys';
+
+/** Keeps the previous array of an unchanged listing, so that the list is not built again. */
+const storeListing =
+  (deviceId: string, listing: LogListing): AppThunk<void> =>
+  (dispatch, getState) => {
+    const previousLogs = selectDeviceLogs(getState(), deviceId).listing?.logs ?? [];
+    const logs = haveSameKeys(previousLogs, listing.logs, getLogKey) ? previousLogs : listing.logs;
+    dispatch(deviceLogsChanged({ deviceId, isLoading: false, listing: { ...listing, logs } }));
+  };
 
 /** Reads the device's log listing. A failure goes to the store and keeps the previous listing. */
 export const refreshDeviceLogs =
@@ -26,7 +39,7 @@ export const refreshDeviceLogs =
             deviceClient.listLogs({ signal }),
           );
         });
-        dispatch(deviceLogsChanged({ deviceId, isLoading: false, listing }));
+        dispatch(storeListing(deviceId, listing));
         if (listing.unreadableCount === 0) {
           // Stale keys are harmless, so a failed write is not the user's concern.
           await Promise.allSettled([dispatch(pruneLogKeys(deviceId, listing.logs))]);

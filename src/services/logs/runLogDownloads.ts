@@ -1,6 +1,7 @@
 import { getErrorCode } from '../../lib/AppError';
 import { getLogKey } from '../../lib/logIdentity';
 import { logDownloadsSettled, type LogDownloadOutcome } from '../../redux/logDownloadsSlice';
+import { selectLogFilesByName } from '../../redux/logSelectors';
 import type { Device } from '../../types/devices';
 import type { RemoteLog } from '../../types/logs';
 import type { AppThunk } from '../appDependencies';
@@ -41,10 +42,10 @@ const transferFromDevice =
   };
 
 const storeAndSettle =
-  (device: Device, download: DownloadedLog): AppThunk =>
+  (device: Device, download: DownloadedLog, usedNames: Set<string>): AppThunk =>
   async (dispatch, _getState, { fileStorage }) => {
     try {
-      const status = await dispatch(storeDownloadedLog(device.id, download));
+      const status = await dispatch(storeDownloadedLog(device.id, download, usedNames));
       dispatch(settleLog(download.log, { status }));
     } catch (error) {
       await fileStorage.discardFile(download.temporaryPath);
@@ -61,6 +62,8 @@ const storeAndSettle =
 export const runLogDownloads =
   (device: Device, signal: AbortSignal): AppThunk =>
   async (dispatch, getState, { deviceQueue }) => {
+    // Only a run adds logs, and there is one run at a time.
+    const usedNames = new Set(selectLogFilesByName(getState(), device.id).keys());
     let logIndex = 0;
     let pendingStore = Promise.resolve();
 
@@ -81,7 +84,7 @@ export const runLogDownloads =
         const download = await dispatch(transferFromDevice(device, log, signal));
         await pendingStore;
         if (download) {
-          pendingStore = dispatch(storeAndSettle(device, download));
+          pendingStore = dispatch(storeAndSettle(device, download, usedNames));
         }
         if (deviceQueue.hasWaitingEntries()) {
           return;

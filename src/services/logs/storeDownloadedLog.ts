@@ -1,7 +1,7 @@
 import { AppError } from '../../lib/AppError';
 import { isHtmlDocument } from '../../lib/isHtmlDocument';
-import { convertToRemoteLog, getLogKey } from '../../lib/logIdentity';
-import { selectDeviceLogFiles } from '../../redux/logSelectors';
+import { matchesRemoteLog } from '../../lib/logIdentity';
+import { selectLogFilesByName } from '../../redux/logSelectors';
 import { getLocalPath, type FileStorage } from '../../storage/fileStorage';
 import type { DownloadResult } from '../../types/apiClients';
 import type { LogFile, RemoteLog } from '../../types/logs';
@@ -84,17 +84,26 @@ const createLogFile =
     return logFile;
   };
 
-/** Turns a downloaded temporary file into a stored log, unless the phone has the same content. */
+/**
+ * Turns a downloaded temporary file into a stored log, unless the phone has the same content.
+ * `usedNames` must hold the name of every stored log of the device, and gains this one. It spares
+ * a log with a new name the search through all the others.
+ */
 export const storeDownloadedLog =
-  (deviceId: string, download: DownloadedLog): AppThunk<Promise<'saved' | 'duplicate'>> =>
+  (
+    deviceId: string,
+    download: DownloadedLog,
+    usedNames: Set<string>,
+  ): AppThunk<Promise<'saved' | 'duplicate'>> =>
   async (dispatch, getState, { fileStorage }) => {
     const { log, temporaryPath } = download;
     const sizeBytes = await validateDownload(fileStorage, download);
-    const candidates = selectDeviceLogFiles(getState(), deviceId).filter(
-      logFile =>
-        logFile.remoteName === log.name &&
-        logFile.logType === log.type &&
-        logFile.sizeBytes === sizeBytes,
+    const sameNameLogFiles = usedNames.has(log.name)
+      ? (selectLogFilesByName(getState(), deviceId).get(log.name) ?? [])
+      : [];
+    usedNames.add(log.name);
+    const candidates = sameNameLogFiles.filter(
+      logFile => logFile.logType === log.type && logFile.sizeBytes === sizeBytes,
     );
     const duplicate = await findIdenticalFile(fileStorage, temporaryPath, candidates);
     if (duplicate) {
@@ -102,7 +111,7 @@ export const storeDownloadedLog =
     }
     const logFile = duplicate ?? (await dispatch(createLogFile(deviceId, download, sizeBytes)));
 
-    if (getLogKey(convertToRemoteLog(logFile)) !== getLogKey(log)) {
+    if (!matchesRemoteLog(logFile, log)) {
       // The log is safe either way. Without the key, it only counts as new once more.
       await Promise.allSettled([dispatch(rememberLogKeys(deviceId, [log]))]);
     }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useAppSelector } from '../../../hooks/useRedux';
 import { selectIsInstalling } from '../../../redux/firmwareSelectors';
 import { selectDeviceLogs, selectNewLogs } from '../../../redux/logSelectors';
@@ -19,7 +20,7 @@ export const DeviceActions = ({ deviceId, isConnected }: DeviceActionsProps) => 
   const navigation = useNavigation();
   const isInstalling = useAppSelector(selectIsInstalling);
   const listing = useAppSelector(state => selectDeviceLogs(state, deviceId).listing);
-  const newLogCount = useAppSelector(state => selectNewLogs(state, deviceId).length);
+  const newLogCount = useFocusedSelector(state => selectNewLogs(state, deviceId).length);
   const isAvailable = isConnected && !isInstalling;
   const installNote = isInstalling ? t('deviceHub.unavailableDuringUpdate') : null;
   const logsSubtitle =

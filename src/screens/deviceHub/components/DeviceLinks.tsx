@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { useAppSelector } from '../../../hooks/useRedux';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useShowLocalLogs } from '../../../hooks/useShowLocalLogs';
 import { selectDeviceLogFiles } from '../../../redux/logSelectors';
 import type { Device } from '../../../types/devices';
@@ -12,7 +12,7 @@ export const DeviceLinks = ({ device }: { device: Device }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showLocalLogs = useShowLocalLogs(device.id);
-  const logCount = useAppSelector(state => selectDeviceLogFiles(state, device.id).length);
+  const logCount = useFocusedSelector(state => selectDeviceLogFiles(state, device.id).length);
 
   return (
     <RowCard>

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -8,6 +7,7 @@ import { LogDownloadProgress } from '../../../components/device/LogDownloadProgr
 import { LogDownloadResult } from '../../../components/device/LogDownloadResult';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { spacing } from '../../../constants/theme';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useRedux';
 import { sumSizeBytes } from '../../../lib/collections';
 import { formatSize } from '../../../lib/formatting';
@@ -22,9 +22,7 @@ import type { Device } from '../../../types/devices';
 
 const RunProgressBar = () => {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  // Under Device Logs, this bar would render on each progress event unseen.
-  const fraction = useAppSelector(state => (isFocused ? selectLogDownloadFraction(state) : 0));
+  const fraction = useFocusedSelector(selectLogDownloadFraction);
   return <ProgressBar fraction={fraction} label={t('deviceLogs.run.progress')} />;
 };
 
@@ -32,7 +30,7 @@ const NewLogsButton = ({ device, hasResult }: { device: Device; hasResult: boole
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { errorCode, listing } = useAppSelector(state => selectDeviceLogs(state, device.id));
-  const newLogs = useAppSelector(state => selectNewLogs(state, device.id));
+  const newLogs = useFocusedSelector(state => selectNewLogs(state, device.id));
 
   if (errorCode) {
     return (
@@ -63,7 +61,7 @@ const NewLogsButton = ({ device, hasResult }: { device: Device; hasResult: boole
 
 /** The one-tap download of new logs, its progress and its result. */
 export const NewLogsPanel = ({ device, isAvailable }: { device: Device; isAvailable: boolean }) => {
-  const summary = useAppSelector(state => selectLogDownloadSummary(state, device.id));
+  const summary = useFocusedSelector(state => selectLogDownloadSummary(state, device.id));
 
   if (summary?.isActive) {
     return (

@@ -31,9 +31,8 @@ export const RemoteLogList = ({ deviceId, logs, selection }: RemoteLogListProps)
     () =>
       [...groupByKey(logs, getDayStartMs)].map(([dayStartMs, items]) => ({
         key: String(dayStartMs),
-        title: dayStartMs
-          ? formatDayHeading(new Date(dayStartMs).toISOString())
-          : t('common.noDate'),
+        title: () =>
+          dayStartMs ? formatDayHeading(new Date(dayStartMs).toISOString()) : t('common.noDate'),
         items,
       })),
     [formatDayHeading, logs, t],

@@ -5,7 +5,7 @@ import { GroupedList } from '../../../components/GroupedList';
 import { Column, Screen, ScrollContent } from '../../../components/Screen';
 import { TabHeader } from '../../../components/ScreenHeader';
 import { useDateFormatter } from '../../../context/DateFormatterContext';
-import { useAppSelector } from '../../../hooks/useRedux';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { groupByKey } from '../../../lib/collections';
 import { selectBatchSummaries, type BatchSummary } from '../../../redux/uploadSelectors';
 import { BatchRow } from './BatchRow';
@@ -22,7 +22,7 @@ interface SentBatchesSectionProps {
 export const SentBatchesSection = ({ sectionSwitch, onChooseLogs }: SentBatchesSectionProps) => {
   const { t } = useTranslation();
   const { formatDayHeading } = useDateFormatter();
-  const summaries = useAppSelector(selectBatchSummaries);
+  const summaries = useFocusedSelector(selectBatchSummaries);
   const count = summaries.length;
   const groups = useMemo(
     () =>

@@ -9,6 +9,7 @@ import { SelectAllButton } from '../../../components/SelectAllButton';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { useBackButton } from '../../../hooks/useBackButton';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useAppSelector } from '../../../hooks/useRedux';
 import { useSelection } from '../../../hooks/useSelection';
 import { sumSizeBytes } from '../../../lib/collections';
@@ -32,7 +33,7 @@ export const StoredLogsSection = ({
   onSelectDevice,
 }: StoredLogsSectionProps) => {
   const { t } = useTranslation();
-  const groups = useAppSelector(selectDeviceLogGroups);
+  const groups = useFocusedSelector(selectDeviceLogGroups);
   const selection = useSelection();
   const [isSelectionModeOn, setIsSelectionModeOn] = useState(false);
   const [logsToDelete, setLogsToDelete] = useState<ListedLog[] | null>(null);
