@@ -9,6 +9,8 @@ export class LogLedger {
   readonly shownLogs = new Map<string, { sha256: string | undefined }>();
   /** The logs that the user deleted, even if the deletion was interrupted. */
   readonly deletedLogIds = new Set<string>();
+  /** While a device is being forgotten, a log that its download still stores counts as deleted. */
+  readonly forgettingDeviceIds = new Set<string>();
   /** The logs that the user chose to send. */
   readonly chosenLogIds = new Set<string>();
   /** Every file that the app has shown in a batch, by upload id. */
@@ -16,6 +18,8 @@ export class LogLedger {
   readonly cancelledBatchIds = new Set<string>();
   /** By upload id: the number of requests made by the time that the app showed it as uploaded. */
   readonly finalAttemptCounts = new Map<string, number>();
+
+  private lastRecords: RootState['records'] | undefined;
 
   constructor(private readonly world: SimulatedWorld) {}
 
@@ -25,10 +29,17 @@ export class LogLedger {
   }
 
   recordShownRecords(records: RootState['records']): void {
+    if (records === this.lastRecords) {
+      return;
+    }
+    this.lastRecords = records;
     for (const { id, deviceId, remoteName } of Object.values(records.logFile)) {
       if (!this.shownLogs.has(id)) {
         const sha256 = this.computeDeviceLogSha256(records.device[deviceId]?.serial, remoteName);
         this.shownLogs.set(id, { sha256 });
+      }
+      if (this.forgettingDeviceIds.has(deviceId)) {
+        this.deletedLogIds.add(id);
       }
     }
     for (const batch of Object.values(records.uploadBatch)) {

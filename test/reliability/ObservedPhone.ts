@@ -56,17 +56,16 @@ export class ObservedPhone {
 
   async relaunchApp(): Promise<void> {
     this.firmwareLedger.runningTaps.clear();
-    const { store } = await this.phone.launchApp();
-    this.store = store;
-    let records: RootState['records'] | undefined;
-    const recordChanges = () => {
-      if (this.store === store && this.isAppReady() && store.getState().records !== records) {
-        records = store.getState().records;
-        this.logLedger.recordShownRecords(records);
-      }
-    };
-    store.subscribe(recordChanges);
-    recordChanges();
+    this.store = (await this.phone.launchApp()).store;
+    this.logLedger.forgettingDeviceIds.clear();
+    this.store.subscribe(() => this.recordShownRecords());
+    this.recordShownRecords();
+  }
+
+  recordShownRecords(): void {
+    if (this.isAppReady()) {
+      this.logLedger.recordShownRecords(this.getState().records);
+    }
   }
 
   /** False after a kill, and after a launch that could not read storage. */
@@ -107,14 +106,12 @@ export class ObservedPhone {
   }
 
   async forgetDevice(device: Device): Promise<void> {
-    const { store } = this;
-    // A download that is being cancelled can still store a log.
-    const recordDeletions = () =>
-      selectDeviceLogFiles(store.getState(), device.id).forEach(({ id }) =>
-        this.logLedger.deletedLogIds.add(id),
-      );
-    recordDeletions();
-    await store.dispatch(forgetDevice(device.id)).finally(store.subscribe(recordDeletions));
+    const { deletedLogIds, forgettingDeviceIds } = this.logLedger;
+    selectDeviceLogFiles(this.getState(), device.id).forEach(({ id }) => deletedLogIds.add(id));
+    forgettingDeviceIds.add(device.id);
+    await this.dispatch(forgetDevice(device.id)).finally(() =>
+      forgettingDeviceIds.delete(device.id),
+    );
   }
 
   sendLogs(logFileIds: string[]): Promise<string | null> {

@@ -20,10 +20,10 @@ import { cancelLogDownloads } from '../../src/services/logs/downloadLogs';
 import { shareLogs } from '../../src/services/sharing/shareLogs';
 import { resendFailedFiles } from '../../src/services/uploads/changeBatch';
 import type { Device } from '../../src/types/devices';
-import { createPackage } from '../fakes/samplePackages';
 import { advanceTime } from '../support/advanceTime';
 import { RADAR_VERSIONS } from './FirmwareLedger';
 import { assertCleanRelaunch, assertInvariants } from './invariants';
+import { MANIFEST_NAMES, MANIFESTS } from './manifests';
 import type { ObservedPhone } from './ObservedPhone';
 
 type Action<Input> = (observed: ObservedPhone, input: Input) => unknown;
@@ -126,29 +126,17 @@ const USER_COMMANDS = [
   createBatchTap('resend', (observed, id) => observed.dispatch(resendFailedFiles(id))),
 ];
 
-const createRadarPackage = (version: string, fromVersions: string[], sizeBytes = 10_000) =>
-  createPackage({ family: 'radar400', version, fromVersions, sizeBytes });
-
-const FIRST_STEP = createRadarPackage('1.2.21', ['1.2.2']);
-const SECOND_STEP = createRadarPackage('1.2.3', ['1.2.21']);
-
-const MANIFESTS = {
-  original: [FIRST_STEP, SECOND_STEP],
-  withdrawnStep: [FIRST_STEP],
-  otherChecksum: [createRadarPackage('1.2.21', ['1.2.2'], 11_000), SECOND_STEP],
-  forbiddenShortcut: [FIRST_STEP, createRadarPackage('1.2.3', ['1.2.2', '1.2.21'], 12_000)],
-  laterVersion: [FIRST_STEP, SECOND_STEP, createRadarPackage('1.2.4', ['1.2.3'])],
-};
-
-const getFaults = (groupName: FaultGroupName) =>
+const getFaultPatches = (groupName: FaultGroupName) =>
   Object.keys(FAULT_GROUPS[groupName].options)
     // The first changes a log's bytes, and the second a device's serial, under the ledgers.
     .filter(fault => fault !== 'grown' && fault !== 'differentSerial')
     .map(fault => ({ [groupName]: fault }));
 
 const createFaultCommand = (...groupNames: FaultGroupName[]) =>
-  createCommand('setFault', fc.constantFrom(...groupNames.flatMap(getFaults)), ({ phone }, patch) =>
-    phone.world.applyPatch(patch),
+  createCommand(
+    'setFault',
+    fc.constantFrom(...groupNames.flatMap(getFaultPatches)),
+    ({ phone }, patch) => phone.world.applyPatch(patch),
   );
 
 const joinNetwork = createCommand(
@@ -159,7 +147,14 @@ const joinNetwork = createCommand(
     'home',
     'none',
   ),
-  ({ phone }, network) => phone.world.applyPatch({ network }),
+  async (observed, network) => {
+    // No app can notice an instant swap between its last read and its first byte.
+    if (observed.getState().firmware.install?.phase === 'preparing') {
+      observed.phone.world.applyPatch({ network: 'none' });
+      await advanceTime(1_000);
+    }
+    observed.phone.world.applyPatch({ network });
+  },
 );
 
 const WORLD_COMMANDS = [
@@ -175,8 +170,8 @@ const WORLD_COMMANDS = [
   createCommand('setMobileData', fc.boolean(), ({ phone }, isMobileDataOn) =>
     phone.world.applyPatch({ isMobileDataOn }),
   ),
-  createTap('publish', fc.constantFrom(...Object.keys(MANIFESTS)), (observed, name) => {
-    observed.firmwareLedger.publishPackages(MANIFESTS[name as keyof typeof MANIFESTS]);
+  createTap('publish', fc.constantFrom(...MANIFEST_NAMES), (observed, name) => {
+    observed.firmwareLedger.publishPackages(MANIFESTS[name]);
     return observed.dispatch(checkManifest());
   }),
   createCommand('flashByCable', fc.constantFrom(...RADAR_VERSIONS), (observed, version) => {

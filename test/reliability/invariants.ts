@@ -178,6 +178,8 @@ function assertAll(observed: ObservedPhone, invariants: Record<string, Invariant
 /** Holds at any moment. It checks nothing while the app is killed or has failed to launch. */
 export function assertInvariants(observed: ObservedPhone): void {
   if (observed.isAppReady()) {
+    // The store notifies its subscribers late during a transfer.
+    observed.recordShownRecords();
     assertAll(observed, { ...LOG_INVARIANTS, ...UPLOAD_INVARIANTS, ...FIRMWARE_INVARIANTS });
     observed.firmwareLedger.closeAttemptsExcept(getWarnedSerials(observed));
   }

@@ -6,18 +6,39 @@ import { downloadPackages } from '../../src/services/firmware/downloadPackages';
 import { advanceUntilSettled } from '../support/advanceTime';
 import { COMMANDS, DEVICE_IDS } from './commands';
 import { assertCleanRelaunch, assertRecovery } from './invariants';
+import { MANIFEST_NAMES, MANIFESTS } from './manifests';
 import { ObservedPhone } from './ObservedPhone';
 
-const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 60);
+const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 100);
 const SEED = Number(process.env.MODEL_SEED ?? 20_417);
 
 /** Shrinking a failure takes many more runs. */
 const TIMEOUT_MS = 300_000 + RUN_COUNT * 2_000;
 
+/** These make the cases likely that would take several commands in a row to reach. */
+const initialConditions = fc.record({
+  manifestName: fc.constantFrom(...MANIFEST_NAMES),
+  installBehavior: fc.constantFrom('normal', 'silentFor30Seconds', 'versionUnchanged', 'refused'),
+  secondRadarVersion: fc.constantFrom('1.2.2', '1.2.21', '1.2.3'),
+  storageLatencyMs: fc.constantFrom(0, 4, 30),
+});
+
 /** Saved devices, stored packages and some logs, so that the first command can already do work. */
-async function launchPreparedPhone(operatingSystem) {
-  const observed = await ObservedPhone.launch({ operatingSystem, network: 'home' });
+async function launchPreparedPhone(
+  operatingSystem,
+  { installBehavior, manifestName, secondRadarVersion, storageLatencyMs },
+) {
+  const devices = { secondRadar400: { firmwareVersion: secondRadarVersion } };
+  const observed = await ObservedPhone.launch({
+    devices,
+    installBehavior,
+    operatingSystem,
+    network: 'none',
+    isMobileDataOn: false,
+  });
   const { world } = observed.phone;
+  observed.firmwareLedger.publishPackages(MANIFESTS[manifestName]);
+  world.applyPatch({ isMobileDataOn: true });
   await advanceUntilSettled(observed.dispatch(checkManifest()));
   for (const id of [...DEVICE_IDS].reverse()) {
     world.applyPatch({ network: id });
@@ -27,6 +48,7 @@ async function launchPreparedPhone(operatingSystem) {
       await advanceUntilSettled(observed.downloadAllLogs(observed.findSavedDevice(id)));
     }
   }
+  observed.phone.operations.latencyMs = storageLatencyMs;
   return observed;
 }
 
@@ -34,14 +56,18 @@ it.each(['android', 'ios'])(
   'keeps the invariants through arbitrary actions, faults and restarts on %s',
   async operatingSystem => {
     const commandLists = fc.commands(COMMANDS, { maxCommands: 60, size: 'max' });
-    const property = fc.asyncProperty(commandLists, async commands => {
-      const observed = await launchPreparedPhone(operatingSystem);
+    const property = fc.asyncProperty(
+      initialConditions,
+      commandLists,
+      async (conditions, commands) => {
+        const observed = await launchPreparedPhone(operatingSystem, conditions);
 
-      await fc.asyncModelRun(() => ({ model: {}, real: observed }), commands);
+        await fc.asyncModelRun(() => ({ model: {}, real: observed }), commands);
 
-      await assertCleanRelaunch(observed);
-      await assertRecovery(observed);
-    });
+        await assertCleanRelaunch(observed);
+        await assertRecovery(observed);
+      },
+    );
 
     // Each platform gets sequences of its own.
     const seed = operatingSystem === 'android' ? SEED : -SEED;

@@ -92,6 +92,12 @@ export class AppProcess {
   private async runOperation(name: string, method: Method, args: unknown[]): Promise<unknown> {
     const isDownload = DOWNLOAD_METHOD_NAMES.includes(name);
     const operation = { name, args };
+    if (this.operations.latencyMs > 0 && !isDownload) {
+      await new Promise(resolve => setTimeout(resolve, this.operations.latencyMs));
+      if (this.isKilled) {
+        return createPendingPromise();
+      }
+    }
     this.operations.log.push(operation);
     if (this.operations.shouldFail(operation)) {
       const message = `ENOSPC: no space left on device, in ${name}`;

@@ -11,6 +11,9 @@ export class StorageOperations {
   /** Every operation that the app has started, in order. */
   readonly log: StorageOperation[] = [];
 
+  /** How long an operation takes before it has an effect, so that other work can interleave. */
+  latencyMs = 0;
+
   shouldKillAfter: OperationMatcher = () => false;
   shouldFail: OperationMatcher = () => false;
 
