@@ -44,6 +44,16 @@ describe('a log with the same type, name, size and date', () => {
   });
 });
 
+describe('a log that one listing has under two dates', () => {
+  it('gets one record if its content is identical', async () => {
+    const app = await launchAppWithDeviceLogs([LOG, { ...LOG, date: LATER_DATE }]);
+
+    await app.downloadAll();
+
+    expect(app.getOutcomes()).toEqual([{ status: 'saved' }, { status: 'duplicate' }]);
+  });
+});
+
 describe.each([
   ['another date', LOG.date, LATER_DATE],
   ['no date', null, null],
