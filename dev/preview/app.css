@@ -14,3 +14,22 @@
 body > [style*='safe-area-inset-top'] {
   padding: var(--safe-area-insets) !important;
 }
+
+/* The app's values of maxFontSizeMultiplier, for display.setFontScale. */
+body {
+  --max-font-scale: 2;
+}
+
+[role='tab'] {
+  --max-font-scale: 1.4;
+}
+
+/* The count on a tab. */
+[role='tab'] > * > [dir] {
+  --max-font-scale: 1;
+}
+
+/* The progress ring. */
+[role='img'] {
+  --max-font-scale: 1.3;
+}

@@ -1,6 +1,6 @@
 import { createElement } from 'react';
 import { createRoot, type Root } from 'react-dom/client';
-import { parsePreviewOptions } from './previewOptions';
+import { CONFIG_ERROR_PATH, parsePreviewOptions } from './previewOptions';
 
 const wideWindowQuery = matchMedia('(min-width: 900px) and (min-height: 500px)');
 
@@ -8,7 +8,7 @@ const wideWindowQuery = matchMedia('(min-width: 900px) and (min-height: 500px)')
 async function renderPage(root: Root): Promise<void> {
   const options = parsePreviewOptions(location.href);
   const path = location.pathname.replace(/\/$/, '');
-  const dependsOnWindowSize = path !== '/app' && path !== '/simulator';
+  const dependsOnWindowSize = !['/app', '/simulator', CONFIG_ERROR_PATH].includes(path);
   if (dependsOnWindowSize) {
     wideWindowQuery.addEventListener('change', () => location.reload());
   }

@@ -16,6 +16,9 @@ export interface PreviewOptions {
   safeAreaInsets: EdgeInsets;
 }
 
+/** Shows the screen of a build whose .env is invalid. */
+export const CONFIG_ERROR_PATH = '/config-error';
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export const PHONE_SAFE_AREA_INSETS: EdgeInsets = { top: 47, right: 0, bottom: 34, left: 0 };

@@ -1,12 +1,14 @@
 import type { Root } from 'react-dom/client';
-import type { EdgeInsets } from 'react-native-safe-area-context';
 import App from '../../App';
 import { createHttpClients } from '../../src/api/createHttpClients';
+import { ConfigErrorScreen } from '../../src/screens/configError/ConfigErrorScreen';
 import { createAppDependencies, type AppDependencies } from '../../src/services/appDependencies';
 import { handleAppCommands } from './appCommands';
 import { createControlClient } from './controlClient';
-import type { PreviewOptions } from './previewOptions';
+import { CONFIG_ERROR_PATH, type PreviewOptions } from './previewOptions';
+import { addAnnouncementStandIn } from './standIns/accessibilityInfo';
 import { createPlatformModules } from './standIns/createPlatformModules';
+import { display } from './standIns/display';
 import { createSystemDirectories, eraseFiles } from './standIns/fileSystem/fileSystem';
 import { eraseKeyValueStorage } from './standIns/keyValueStorage';
 import { createSimulatorMirror } from './standIns/simulatorMirror';
@@ -16,6 +18,7 @@ declare global {
   interface Window {
     /** For browser tests and benchmarks that store or inspect records and files. */
     appDependencies: AppDependencies;
+    display: typeof display;
   }
 }
 
@@ -24,11 +27,6 @@ const SUPPORT_EMAIL = 'support@example.com';
 /** A phone has its fonts at launch. A browser would first lay out text in a fallback font. */
 async function loadFonts(): Promise<void> {
   await Promise.all([...document.fonts].map(font => font.load()));
-}
-
-function applySafeAreaInsets({ top, right, bottom, left }: EdgeInsets): void {
-  const padding = `${top}px ${right}px ${bottom}px ${left}px`;
-  document.body.style.setProperty('--safe-area-insets', padding);
 }
 
 async function eraseAppData(): Promise<void> {
@@ -44,7 +42,14 @@ export async function renderApp(root: Root, options: PreviewOptions): Promise<vo
     loadFonts(),
   ]);
   await handleAppCommands(eraseAppData);
-  applySafeAreaInsets(options.safeAreaInsets);
+  addAnnouncementStandIn();
+  window.display = display;
+  display.setSafeAreaInsets(options.safeAreaInsets);
+
+  if (location.pathname === CONFIG_ERROR_PATH) {
+    root.render(<ConfigErrorScreen invalidKeys={['DEVICE_BASE_URL', 'SUPPORT_EMAIL']} />);
+    return;
+  }
 
   const { deviceBaseUrl, vendorApiBaseUrl } = options;
   const appConfig = { deviceBaseUrl, vendorApiBaseUrl, supportEmail: SUPPORT_EMAIL };

@@ -1,10 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { MOTION_DURATION_MS, radii, spacing, TONE_COLORS, type Tone } from '../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  MOTION_DURATION_MS,
+  radii,
+  spacing,
+  TONE_COLORS,
+  typography,
+  type Tone,
+} from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLayoutClass } from '../hooks/useLayout';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text, useColor } from './Text';
 import { TextButton } from './TextButton';
@@ -24,7 +33,7 @@ export interface BannerProps {
   title: string;
   message?: string;
   icon?: IconName;
-  /** Beside the title, or under the message if there is one. */
+  /** Beside the title, or under the text where that needs the width. */
   action?: { label: string; onPress: () => void };
   trailing?: ReactNode;
 }
@@ -32,16 +41,19 @@ export interface BannerProps {
 /** A status message inside a screen. Screen readers hear its title when it appears. */
 export const Banner = ({ tone, title, message, icon, action, trailing }: BannerProps) => {
   const { text, tint } = TONE_COLORS[tone];
-  const isActionInline = !useLayoutClass().isCompact && !message;
-  useAnnouncement(useIsFocused() ? title : null);
+  const { isDark } = useTheme();
+  const { isCompact, isWide } = useLayoutClass();
+  const isActionInline = isWide || (!isCompact && !message);
+  const titleLineHeight =
+    typography.rowTitle.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  useAnnouncement(title);
 
-  const actionButton = action && <TextButton {...action} color={text} />;
   return (
     <Animated.View
       entering={ENTERING_ANIMATION}
       style={[styles.banner, { backgroundColor: useColor(tint) }]}
     >
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: titleLineHeight }]}>
         <Icon name={icon ?? DEFAULT_ICONS[tone]} color={text} />
       </View>
       <View style={styles.text}>
@@ -53,9 +65,16 @@ export const Banner = ({ tone, title, message, icon, action, trailing }: BannerP
             {message}
           </Text>
         ) : null}
-        {!isActionInline && action && <View style={styles.stackedAction}>{actionButton}</View>}
+        {!isActionInline && action && (
+          <Button
+            {...action}
+            variant={isDark ? 'onDarkSecondary' : 'onTint'}
+            isSmall
+            style={styles.stackedAction}
+          />
+        )}
       </View>
-      {isActionInline && actionButton}
+      {isActionInline && action && <TextButton {...action} color={text} />}
       {trailing}
     </Animated.View>
   );
@@ -68,9 +87,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
   },
-  icon: { height: 44, justifyContent: 'center' },
+  icon: { justifyContent: 'center', marginTop: 11 },
   text: { flex: 1, gap: 2, paddingVertical: 11 },
-  stackedAction: { alignItems: 'flex-start', marginBottom: -spacing.sm, marginTop: -spacing.xs },
+  stackedAction: { alignSelf: 'flex-start', marginTop: spacing.sm, minWidth: 88 },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, spacing } from '../constants/theme';
+import { useLayoutClass } from '../hooks/useLayout';
 import { Icon, type IconName } from './Icon';
 import { Text, useColor, type ColorName } from './Text';
 import { Touchable } from './Touchable';
@@ -9,6 +10,7 @@ const VARIANTS = {
   secondary: { fill: 'neutralTint', content: 'text' },
   tinted: { fill: 'accentTint', content: 'accent' },
   danger: { fill: 'doNotFly', content: 'white' },
+  onTint: { fill: 'card', content: 'text' },
   onDangerPrimary: { fill: 'white', content: 'doNotFly' },
   onDarkSecondary: { fill: 'onHeroTint', content: 'white' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
@@ -37,6 +39,9 @@ export const Button = ({
 }: ButtonProps) => {
   const { fill, content } = VARIANTS[variant];
   const contentColor = useColor(content);
+  const { isCompact, isShort } = useLayoutClass();
+  // In a compact layout, the label needs the icon's width.
+  const hasIcon = icon && !isLoading && !isCompact;
   return (
     <Touchable
       aria-label={label}
@@ -46,13 +51,13 @@ export const Button = ({
       style={[
         styles.button,
         { backgroundColor: useColor(fill) },
-        isSmall && styles.small,
+        (isSmall || isShort) && styles.small,
         isLoading && styles.loading,
         style,
       ]}
     >
       {isLoading && <ActivityIndicator color={contentColor} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={content} size={20} />}
+      {hasIcon && <Icon name={icon} color={content} size={20} />}
       <Text
         variant={isSmall ? 'rowTitle' : 'subheading'}
         color={content}

@@ -2,10 +2,13 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fixedColors, radii, spacing, type Tone } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useLayoutClass } from '../hooks/useLayout';
 import { Button, type ButtonProps } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -39,6 +42,8 @@ export const Dialog = ({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { runAction, isPending } = useAsyncAction(() => confirm?.onPress(), setErrorMessage);
   useAnnouncement(errorMessage);
+  const { top, bottom } = useSafeAreaInsets();
+  const { isShort } = useLayoutClass();
 
   return (
     <Modal
@@ -52,11 +57,14 @@ export const Dialog = ({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
-          contentContainerStyle={styles.scrollContent}
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingVertical: Math.max(top, bottom) + spacing.sm },
+          ]}
           keyboardShouldPersistTaps="handled"
         >
           <Card style={styles.card}>
-            {icon && <IconTile icon={icon} tone={tone} />}
+            {icon && !isShort && <IconTile icon={icon} tone={tone} />}
             <Text role="heading" variant="heading">
               {title}
             </Text>
@@ -68,20 +76,14 @@ export const Dialog = ({
               </Text>
             )}
             <View style={styles.actions}>
-              <Button
-                label={cancelLabel ?? t('common.cancel')}
-                variant="secondary"
-                onPress={onCancel}
-                style={styles.action}
-              />
-              {confirm && (
+              <ButtonRow>
                 <Button
-                  {...confirm}
-                  isLoading={isPending}
-                  onPress={runAction}
-                  style={styles.action}
+                  label={cancelLabel ?? t('common.cancel')}
+                  variant="secondary"
+                  onPress={onCancel}
                 />
-              )}
+                {confirm && <Button {...confirm} isLoading={isPending} onPress={runAction} />}
+              </ButtonRow>
             </View>
           </Card>
         </ScrollView>
@@ -97,14 +99,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    paddingVertical: 56,
   },
   card: { borderRadius: radii.hero, gap: spacing.md, maxWidth: 400, padding: 20, width: '100%' },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
-  action: { flexGrow: 1, maxWidth: '100%', minWidth: '45%' },
+  actions: { marginTop: spacing.sm },
 });

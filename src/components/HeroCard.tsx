@@ -19,19 +19,21 @@ export const HeroCard = ({
   </View>
 );
 
-/** The top of a HeroCard: text, spread from top to bottom, beside the family's illustration. */
+/** The top of a HeroCard: text beside the family's illustration, which gives way to large text. */
 export const HeroArtworkRow = ({
   family,
   children,
-}: PropsWithChildren<{ family: DeviceFamily }>) => (
-  <View style={styles.row}>
-    <View style={styles.text}>{children}</View>
-    <FamilyArtwork
-      family={family}
-      style={useLayoutClass().isCompact ? styles.compactArtwork : styles.artwork}
-    />
-  </View>
-);
+}: PropsWithChildren<{ family: DeviceFamily }>) => {
+  const { hasLargeText, isCompact } = useLayoutClass();
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>{children}</View>
+      {!(hasLargeText && isCompact) && (
+        <FamilyArtwork family={family} style={isCompact ? styles.compactArtwork : styles.artwork} />
+      )}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.hero, gap: spacing.md, overflow: 'hidden', padding: 18 },

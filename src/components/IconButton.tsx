@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { radii, sizes } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useLayoutClass } from '../hooks/useLayout';
 import { Icon, type IconName } from './Icon';
 import type { ColorName } from './Text';
 import { Touchable } from './Touchable';
@@ -25,12 +26,17 @@ export const IconButton = ({
   isFilled,
 }: IconButtonProps) => {
   const { colors } = useTheme();
+  const filledStyle = [
+    styles.filled,
+    !useLayoutClass().isShort && styles.buttonSize,
+    { backgroundColor: colors.neutralTint },
+  ];
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isFilled && [styles.filled, { backgroundColor: colors.neutralTint }]]}
+      style={[styles.button, isFilled && filledStyle]}
     >
       <Icon name={icon} color={color} size={24} />
     </Touchable>
@@ -39,5 +45,6 @@ export const IconButton = ({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
-  filled: { borderRadius: radii.control, minHeight: sizes.button, minWidth: sizes.button },
+  filled: { borderRadius: radii.control },
+  buttonSize: { minHeight: sizes.button, minWidth: sizes.button },
 });

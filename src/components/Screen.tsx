@@ -16,7 +16,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
-import { useBottomInset, useColumnPadding } from '../hooks/useLayout';
+import { useBottomInset, useColumnPadding, useLayoutClass } from '../hooks/useLayout';
 
 const HasFooterContext = createContext(false);
 
@@ -70,10 +70,12 @@ export const ScrollContent = ({
 /** Holds a screen's primary action at the bottom edge. */
 export const ActionBar = ({ children }: PropsWithChildren) => {
   const { colors } = useTheme();
+  const padding = useLayoutClass().isShort ? spacing.sm : spacing.md;
   const themedStyle = {
     backgroundColor: colors.card,
     borderTopColor: colors.border,
-    paddingBottom: Math.max(useBottomInset(), spacing.md),
+    paddingBottom: Math.max(useBottomInset(), padding),
+    paddingTop: padding,
   };
   return <Column style={[styles.actionBar, themedStyle]}>{children}</Column>;
 };
@@ -82,5 +84,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { gap: spacing.sm },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
-  actionBar: { borderTopWidth: 1, paddingTop: spacing.md },
+  actionBar: { borderTopWidth: 1 },
 });

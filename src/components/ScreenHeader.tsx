@@ -15,18 +15,23 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-const Subtitle = ({ text, isCentered }: { text?: string; isCentered?: boolean }) =>
-  text ? (
-    <Text variant="caption" color="textMuted" isCentered={isCentered} numberOfLines={1}>
-      {text}
-    </Text>
-  ) : null;
+interface ScreenHeaderProps extends HeaderProps {
+  /** In place of `trailing`. Their icons line up with the content's edge, as the back arrow does. */
+  iconButtons?: ReactNode;
+}
 
 /** The header of a screen on the stack. `leading` replaces the back button. */
-export const ScreenHeader = ({ title, subtitle, leading, trailing }: HeaderProps) => {
+export const ScreenHeader = ({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  iconButtons,
+}: ScreenHeaderProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sideStyle = [styles.side, !useLayoutClass().isCompact && styles.balancedSide];
+  const { isCompact } = useLayoutClass();
+  const sideStyle = [styles.side, !isCompact && styles.balancedSide];
   return (
     <Column style={styles.header}>
       <View style={sideStyle}>
@@ -41,29 +46,47 @@ export const ScreenHeader = ({ title, subtitle, leading, trailing }: HeaderProps
         </View>
       </View>
       <View style={styles.title}>
-        <Text role="heading" variant="subheading" isCentered numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'rowTitle' : 'subheading'}
+          isCentered
+          numberOfLines={2}
+        >
           {title}
         </Text>
-        <Subtitle text={subtitle} isCentered />
+        {subtitle ? (
+          <Text variant="caption" color="textMuted" isCentered numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
-      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailing]}>
+        {iconButtons ? <View style={styles.iconButtons}>{iconButtons}</View> : trailing}
+      </View>
     </Column>
   );
 };
 
-/** The large header of a tab. */
-export const TabHeader = ({ title, subtitle, leading, trailing }: HeaderProps) => (
-  <Column style={[styles.header, styles.tabHeader]}>
-    {leading}
-    <View style={styles.tabTitle}>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
-      <Subtitle text={subtitle} />
-    </View>
-    {trailing}
-  </Column>
-);
+/** The large header of a tab. In a short window, it is one line. */
+export const TabHeader = ({ title, subtitle, leading, trailing }: HeaderProps) => {
+  const { hasLargeText, isShort } = useLayoutClass();
+  return (
+    <Column style={[styles.header, styles.tabHeader, !isShort && styles.tallTabHeader]}>
+      {leading}
+      <View style={[styles.title, isShort && styles.inlineTitle]}>
+        <Text role="heading" variant={isShort || hasLargeText ? 'heading' : 'title'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </Column>
+  );
+};
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', minHeight: sizes.button },
@@ -73,6 +96,13 @@ const styles = StyleSheet.create({
   leading: { flexDirection: 'row', marginLeft: -spacing.md },
   trailing: { justifyContent: 'flex-end' },
   title: { flex: 1 },
-  tabHeader: { gap: spacing.md, minHeight: 64, paddingVertical: spacing.xs },
-  tabTitle: { flex: 1 },
+  inlineTitle: {
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  iconButtons: { flexDirection: 'row', marginRight: -spacing.md },
+  tabHeader: { gap: spacing.md },
+  tallTabHeader: { minHeight: 64, paddingVertical: spacing.xs },
 });

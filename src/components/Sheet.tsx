@@ -5,22 +5,29 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useContext, useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION_DURATION_MS, radii, spacing } from '../constants/theme';
+import { fixedColors, MOTION_DURATION_MS, radii, spacing } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
+import { useColumnPadding } from '../hooks/useLayout';
 import { IconButton } from './IconButton';
-import { Column } from './Screen';
+import { SetSheetOpenContext } from './SheetProvider';
 import { Text } from './Text';
 
 // The library's own parts are accessibility elements with English labels. The sheet has a Close button.
 const Backdrop = (props: BottomSheetBackdropProps) => (
   <View aria-hidden pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.scrim]}
+    />
   </View>
 );
 
@@ -46,6 +53,8 @@ export const Sheet = ({ title, isOpen, onClose, children }: PropsWithChildren<Sh
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const setSheetOpen = useContext(SetSheetOpenContext);
+  const marginHorizontal = useColumnPadding().paddingHorizontal - spacing.lg;
   useBackButton(isOpen, onClose);
 
   useEffect(() => {
@@ -54,8 +63,12 @@ export const Sheet = ({ title, isOpen, onClose, children }: PropsWithChildren<Sh
     }
     const sheet = sheetRef.current;
     sheet?.present();
-    return () => sheet?.dismiss();
-  }, [isOpen]);
+    setSheetOpen(true);
+    return () => {
+      sheet?.dismiss();
+      setSheetOpen(false);
+    };
+  }, [isOpen, setSheetOpen]);
 
   return (
     <BottomSheetModal
@@ -68,11 +81,12 @@ export const Sheet = ({ title, isOpen, onClose, children }: PropsWithChildren<Sh
       backgroundComponent={Background}
       handleComponent={Handle}
       topInset={insets.top}
+      style={{ marginHorizontal }}
       onDismiss={onClose}
     >
       <BottomSheetView>
         <ScrollView bounces={false} style={{ maxHeight: height - insets.top - spacing.xl }}>
-          <Column
+          <View
             role="dialog"
             aria-modal
             aria-label={title}
@@ -91,7 +105,7 @@ export const Sheet = ({ title, isOpen, onClose, children }: PropsWithChildren<Sh
               />
             </View>
             {children}
-          </Column>
+          </View>
         </ScrollView>
       </BottomSheetView>
     </BottomSheetModal>
@@ -99,9 +113,10 @@ export const Sheet = ({ title, isOpen, onClose, children }: PropsWithChildren<Sh
 };
 
 const styles = StyleSheet.create({
+  scrim: { backgroundColor: fixedColors.scrim },
   background: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
   handle: { alignSelf: 'center', borderRadius: 2, height: 4, marginTop: spacing.sm, width: 40 },
-  content: { gap: 0, paddingTop: spacing.xs },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   header: { alignItems: 'center', flexDirection: 'row', marginRight: -spacing.md },
   title: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { fixedColors, typography, type ThemeColors } from '../constants/theme';
+import { fixedColors, MAX_FONT_SCALE, typography, type ThemeColors } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
 export type ColorName = keyof ThemeColors | keyof typeof fixedColors;
@@ -18,8 +18,6 @@ interface TextProps extends NativeTextProps {
   /** Keeps digits the same width, for a number that changes. */
   isTabular?: boolean;
 }
-
-const MAX_FONT_SCALE = 2;
 
 export const Text = ({
   variant = 'body',

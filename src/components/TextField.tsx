@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { radii, sizes, spacing, typography } from '../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
 interface TextFieldProps extends TextInputProps {
@@ -20,7 +20,7 @@ export const TextField = ({ label, style, onFocus, onBlur, ...props }: TextField
     <TextInput
       aria-label={label}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       {...props}
       onFocus={event => {

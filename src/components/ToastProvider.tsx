@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, radii, spacing } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { ToastContext, type ToastTone } from '../context/ToastContext';
+import { announceMessage } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -17,7 +18,7 @@ export const ToastProvider = ({ children }: PropsWithChildren) => {
   const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
 
   const showToast = useCallback((message: string, tone: ToastTone = 'success') => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
     setToast({ message, tone });
   }, []);
 

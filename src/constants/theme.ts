@@ -57,6 +57,8 @@ export const typography = {
   label: { fontFamily: 'Figtree-Bold', fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Colours that are the same in both themes. */
 export const fixedColors = {
   white: '#FFFFFF',

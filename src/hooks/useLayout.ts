@@ -6,6 +6,8 @@ import { sizes, spacing, WIDE_LAYOUT_MIN_WIDTH } from '../constants/theme';
 
 /** Below this width per unit of text scale, side-by-side content no longer fits. */
 const COMPACT_LAYOUT_MAX_WIDTH = 340;
+const SHORT_LAYOUT_MAX_HEIGHT = 500;
+const LARGE_TEXT_MIN_SCALE = 1.5;
 
 /** The space to keep clear of the home indicator. Inside the tabs, the tab bar covers it. */
 export function useBottomInset(): number {
@@ -13,13 +15,24 @@ export function useBottomInset(): number {
   return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
 }
 
-/** `isCompact` is a narrow phone or large text. `isWide` is a tablet or a phone on its side. */
-export function useLayoutClass(): { isCompact: boolean; isWide: boolean } {
-  const { width, fontScale } = useWindowDimensions();
+interface LayoutClass {
+  /** A narrow phone, or large text. */
+  isCompact: boolean;
+  /** A tablet, or a phone on its side. */
+  isWide: boolean;
+  /** A phone on its side. */
+  isShort: boolean;
+  hasLargeText: boolean;
+}
+
+export function useLayoutClass(): LayoutClass {
+  const { width, height, fontScale } = useWindowDimensions();
   const effectiveWidth = width / Math.max(fontScale, 1);
   return {
     isCompact: effectiveWidth < COMPACT_LAYOUT_MAX_WIDTH,
     isWide: effectiveWidth >= WIDE_LAYOUT_MIN_WIDTH,
+    isShort: height < SHORT_LAYOUT_MAX_HEIGHT,
+    hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
   };
 }
 

@@ -1,6 +1,7 @@
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
+import { preventLineBreaks } from '../lib/formatting';
 import { i18n } from './i18n';
 
 /** Formats ISO 8601 times in the phone's time zone, locale and clock format. */
@@ -17,7 +18,8 @@ export function createDateFormatter(locale: string | undefined, uses24HourClock:
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
-  const formatTime = createFormat(clockOptions);
+  const formatClockTime = createFormat(clockOptions);
+  const formatTime = (isoTime: string) => preventLineBreaks(formatClockTime(isoTime));
   const formatFullDate = createFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatShortDate = createFormat({ day: 'numeric', month: 'short' });
   const formatWeekday = createFormat({ weekday: 'long', day: 'numeric', month: 'long' });

@@ -2,12 +2,12 @@ import { formatDuration, formatPartialSize, formatSize } from './formatting';
 
 describe('formatSize', () => {
   it.each([
-    [0, '0 B'],
-    [999, '999 B'],
-    [412_000, '412 kB'],
-    [999_600, '1.0 MB'],
-    [18_400_000, '18.4 MB'],
-    [2_500_000_000, '2.5 GB'],
+    [0, '0\u00a0B'],
+    [999, '999\u00a0B'],
+    [412_000, '412\u00a0kB'],
+    [999_600, '1.0\u00a0MB'],
+    [18_400_000, '18.4\u00a0MB'],
+    [2_500_000_000, '2.5\u00a0GB'],
   ])('formats %d as %s', (sizeBytes, expectedText) => {
     expect(formatSize(sizeBytes)).toBe(expectedText);
   });

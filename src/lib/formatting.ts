@@ -14,10 +14,15 @@ function getUnitIndex(sizeBytes: number): number {
   return unitIndex === -1 ? SIZE_UNITS.length - 1 : unitIndex;
 }
 
+/** Replaces spaces with no-break spaces, so that a number stays with its unit. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** Decimal units, as in "412 kB" and "18.4 MB". Intl's unit style is unreliable on older Android. */
 export function formatSize(sizeBytes: number): string {
   const unitIndex = getUnitIndex(sizeBytes);
-  return `${scaleSize(sizeBytes, unitIndex)} ${SIZE_UNITS[unitIndex]}`;
+  return preventLineBreaks(`${scaleSize(sizeBytes, unitIndex)} ${SIZE_UNITS[unitIndex]}`);
 }
 
 /** `sizeBytes` in the unit of `totalBytes`, without the unit: the "11.2" of "11.2 of 18.4 MB". */

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { SheetProvider } from '../components/SheetProvider';
 import { useAppDispatch, useAppSelector } from '../hooks/useRedux';
 import { selectLaunchStatus } from '../redux/launchSlice';
 import { ErrorScreen } from '../screens/ErrorScreen';
@@ -34,15 +34,15 @@ export const AppRoot = () => {
       <ErrorScreen
         title={t('common.launchFailed.title')}
         message={t('common.launchFailed.message')}
-        action={{ label: t('common.retry'), onPress: () => dispatch(launchApp()) }}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: () => dispatch(launchApp()) }}
       />
     );
   }
   return (
     <ErrorBoundary FallbackComponent={RecoveryScreen}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </ErrorBoundary>
   );
 };

@@ -7,6 +7,7 @@ import { Text, useColor } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { radii, spacing } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useLayoutClass } from '../hooks/useLayout';
 import { useAppSelector } from '../hooks/useRedux';
 import { selectUploadCounts } from '../redux/logSelectors';
 import type { TabParamList } from '../types/navigation';
@@ -34,6 +35,7 @@ const TabItem = (props: { name: TabName; isActive: boolean; onPress: () => void 
   const hasFailures = useAppSelector(state => selectUploadCounts(state).failedCount > 0);
   const badgeColor = useColor(hasFailures ? 'danger' : 'warning');
   const indicatorColor = useColor('accent');
+  const { isShort } = useLayoutClass();
   const color = isActive ? 'accent' : 'textMuted';
   const label = t(`common.tabs.${name}`);
 
@@ -45,7 +47,7 @@ const TabItem = (props: { name: TabName; isActive: boolean; onPress: () => void 
         unsentCount > 0 ? `${label}, ${t('common.unsentLogs', { count: unsentCount })}` : label
       }
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, isShort ? styles.inlineTab : styles.stackedTab]}
     >
       {isActive && <View style={[styles.indicator, { backgroundColor: indicatorColor }]} />}
       <Icon name={TAB_ICONS[name][isActive ? 'active' : 'inactive']} color={color} size={24} />
@@ -53,7 +55,9 @@ const TabItem = (props: { name: TabName; isActive: boolean; onPress: () => void 
         {label}
       </Text>
       {unsentCount > 0 && (
-        <View style={[styles.badge, { backgroundColor: badgeColor }]}>
+        <View
+          style={[styles.badge, !isShort && styles.badgeOverIcon, { backgroundColor: badgeColor }]}
+        >
           <Text variant="label" color="card" allowFontScaling={false} isCentered>
             {unsentCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unsentCount}
           </Text>
@@ -90,15 +94,10 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, flexDirection: 'row', gap: 0 },
-  tab: { alignItems: 'center', flex: 1, gap: 2, paddingBottom: 6, paddingTop: spacing.sm },
+  tab: { alignItems: 'center', flex: 1 },
+  stackedTab: { gap: 2, paddingBottom: 6, paddingTop: spacing.sm },
+  inlineTab: { flexDirection: 'row', gap: spacing.sm, justifyContent: 'center' },
   indicator: { borderRadius: radii.round, height: 3, position: 'absolute', top: -1, width: 24 },
-  badge: {
-    borderRadius: radii.round,
-    left: '54%',
-    minWidth: 18,
-    paddingHorizontal: 5,
-    paddingVertical: 1,
-    position: 'absolute',
-    top: spacing.xs,
-  },
+  badge: { borderRadius: radii.round, minWidth: 18, paddingHorizontal: 5, paddingVertical: 1 },
+  badgeOverIcon: { left: '54%', position: 'absolute', top: spacing.xs },
 });

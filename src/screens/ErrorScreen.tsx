@@ -1,10 +1,11 @@
+import type { ButtonProps } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen, ScrollContent } from '../components/Screen';
 
 interface ErrorScreenProps {
   title: string;
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>;
 }
 
 /** Stands in for the whole app. It needs no navigator and no store. */

@@ -158,6 +158,16 @@ describe('leaving during an install', () => {
     expect(queryButton(/Logs/)).toBeDisabled();
   });
 
+  it('leaves a way back to the progress on the Device Hub', async () => {
+    const app = await startSlowInstall();
+    await pressButton(app, 'Back');
+    await pressButton(app, 'Leave');
+
+    await pressButton(app, 'View progress');
+
+    expect(screen.getByText('Verify the version')).toBeOnTheScreen();
+  });
+
   it('does not abort it', async () => {
     const app = await startSlowInstall();
 

@@ -77,6 +77,17 @@ describe('Local Logs', () => {
     expect(screen.getByText('Not sent')).toBeOnTheScreen();
   });
 
+  it("follows the phone's locale and clock format after they change", async () => {
+    const app = await openLocalLogs([{ recordedAt: new Date(2027, 0, 3, 16, 20).toISOString() }]);
+    await app.setAppState('background');
+    app.system.languageTag = 'en-GB';
+    app.system.uses24HourClock = true;
+
+    await app.setAppState('active');
+
+    expect(screen.getByText(/3 Jan, 16:20$/)).toBeOnTheScreen();
+  });
+
   it('lists the newest log first and an undated one last', async () => {
     await openLocalLogs([{ recordedAt: null }, {}, {}]);
 

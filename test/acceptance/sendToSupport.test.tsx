@@ -43,6 +43,16 @@ describe('acceptance check 7: offline upload queue', () => {
 });
 
 describe('Send to Support', () => {
+  it('sends a selection in two taps from Local Logs', async () => {
+    const app = await openLocalLogs(2);
+    await selectAllLogs(app);
+
+    await pressButton(app, 'Send 2 to support');
+    await pressButton(app, 'Send');
+
+    expect(app.world.vendor.receivedUploads).toHaveLength(2);
+  });
+
   it('shows the number of files and their total size', async () => {
     await openSendToSupport(3);
 

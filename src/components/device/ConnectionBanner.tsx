@@ -1,6 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isDeviceFamily, WIFI_NAME_PATTERNS } from '../../constants/deviceFamilies';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { describeModel, getDeviceName } from '../../i18n/descriptions';
@@ -44,6 +46,18 @@ const DifferentDeviceBanner = ({ identity }: { identity: DeviceIdentity }) => {
   );
 };
 
+/** Announces that the connection was lost or came back, but not the state that a screen opens in. */
+function useConnectionAnnouncement(isConnected: boolean): void {
+  const { t } = useTranslation();
+  const [wasInitiallyConnected] = useState(isConnected);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && isConnected !== wasInitiallyConnected) {
+    setHasChanged(true);
+  }
+  const label = t(`deviceHub.status.${isConnected ? 'connected' : 'unreachable'}`);
+  useAnnouncement(hasChanged ? label : null);
+}
+
 /** Says how to reach `device`. Shows nothing while it is connected. */
 export const ConnectionBanner = ({ device }: { device: Device }) => {
   const { t } = useTranslation();
@@ -51,6 +65,7 @@ export const ConnectionBanner = ({ device }: { device: Device }) => {
   const status = useAppSelector(state => selectDeviceConnectionStatus(state, device.id));
   const identity = useAppSelector(selectConnectedIdentity);
   const network = WIFI_NAME_PATTERNS[device.family];
+  useConnectionAnnouncement(status === 'connected');
 
   if (status === 'connected') {
     return null;

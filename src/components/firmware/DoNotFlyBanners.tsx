@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fixedColors, radii, spacing } from '../../constants/theme';
@@ -63,7 +63,7 @@ const DoNotFlyBanner = ({ warning, placement }: DoNotFlyBannerProps) => {
   const isOnUpdateScreen = placement === 'firmwareUpdate';
   // Home leaves the clearance to the device's Hub, if there is one.
   const canClear = !install && (placement !== 'home' || !device);
-  useAnnouncement(useIsFocused() ? t('doNotFly.title') : null);
+  useAnnouncement(t('doNotFly.title'));
 
   return (
     <View style={styles.banner}>

@@ -40,6 +40,11 @@ export const SupportClearanceButton = ({ warningId }: { warningId: string }) => 
 };
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', marginBottom: -spacing.md, marginTop: -spacing.sm },
+  link: {
+    justifyContent: 'center',
+    marginBottom: -spacing.md,
+    marginTop: -spacing.sm,
+    paddingVertical: spacing.md,
+  },
   label: { textDecorationLine: 'underline' },
 });

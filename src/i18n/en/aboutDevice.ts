@@ -18,16 +18,16 @@ export const aboutDevice = {
     equipment: 'In the cockpit',
   },
   facts: {
-    lidarRange: { title: 'LiDAR range', detail: 'Up to {{lidarRange}} ft' },
+    lidarRange: { title: 'LiDAR range', detail: 'Up to {{lidarRange}}\u00a0ft' },
     gearWarnings: {
       title: 'Landing gear warnings',
-      detail: 'Repeat from {{gearWarning}} ft until the gear is down and locked',
+      detail: 'Repeat from {{gearWarning}}\u00a0ft until the gear is down and locked',
     },
     callouts: {
       title: 'Height callouts',
-      detail: 'From {{firstCallout}} ft down to {{lastCallout}} ft',
+      detail: 'From {{firstCallout}}\u00a0ft down to {{lastCallout}}\u00a0ft',
     },
-    radarRange: { title: 'Radar range', detail: 'Up to {{radarRange}} ft' },
+    radarRange: { title: 'Radar range', detail: 'Up to {{radarRange}}\u00a0ft' },
     surfaces: { title: 'Land and water', detail: 'Works over both' },
     gearReminders: { title: 'Gear reminders', detail: 'Up to four' },
     audio: { title: 'Audio', detail: 'Bluetooth or a wired headset' },

@@ -32,5 +32,5 @@ export const connect = {
   switchModel: 'Switch to {{model}}',
   installInProgressMessage: 'Wait for it to finish, then connect another device.',
   saveFailed: 'Could not save this device',
-  saveFailedMessage: 'Free some storage on your phone, then try again.',
+  saveFailedMessage: 'Free up some space on this phone, then try again.',
 } as const;

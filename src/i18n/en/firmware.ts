@@ -81,7 +81,7 @@ export const firmware = {
     action: 'Install {{version}}',
     checkConnection: 'Check connection',
     otherInstall: 'Another device is being updated',
-    preparingTitle: 'Checking the package and the device',
+    preparingTitle: 'Checking package and device',
     preparingMessage: 'Nothing is sent unless both match.',
     uploadingTitle: 'Sending the update',
     uploadingMessage: 'Keep this app open and stay close to the aircraft.',

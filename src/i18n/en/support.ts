@@ -18,7 +18,7 @@ export const support = {
   deviceDetails: '{{model}}, serial {{serial}}, firmware {{version}}',
   noRoomForDetails: 'The note is too long to add the details',
   contact: 'Contact (optional)',
-  contactPlaceholder: 'Email or phone number',
+  contactPlaceholder: 'Email or phone',
   privacy: 'Only what you see here leaves your phone.',
   send: 'Send',
   nothingToSend: 'These logs are already queued or no longer on this phone',

@@ -1,10 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupedList, type ListGroup } from '../../components/GroupedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDateFormatter } from '../../context/DateFormatterContext';
+import { useCloseWhenMissing } from '../../hooks/useCloseWhenMissing';
 import { useAppSelector } from '../../hooks/useRedux';
 import { sumSizeBytes } from '../../lib/collections';
 import { formatSize } from '../../lib/formatting';
@@ -30,18 +29,11 @@ function getMessageFields({ contact, note }: UploadBatch): MessageField[] {
   return fields.filter(field => field.value !== '');
 }
 
-export const BatchDetailsScreen = ({ navigation, route }: RootScreenProps<'BatchDetails'>) => {
+export const BatchDetailsScreen = ({ route }: RootScreenProps<'BatchDetails'>) => {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
   const summary = useAppSelector(state => selectBatchSummary(state, route.params.batchId));
-  const isRemoved = summary === undefined;
-  useFocusEffect(
-    useCallback(() => {
-      if (isRemoved) {
-        navigation.goBack();
-      }
-    }, [isRemoved, navigation]),
-  );
+  useCloseWhenMissing(summary);
 
   if (!summary) {
     return <Screen />;

@@ -22,21 +22,21 @@ export const ConfigErrorScreen = ({ invalidKeys }: { invalidKeys: ConfigKey[] })
               tone="warning"
               title={t('configError.title')}
               message={t('configError.message')}
-            />
-            <RowCard>
-              {invalidKeys.map(key => (
-                <ListRow
-                  key={key}
-                  icon="alert-circle-outline"
-                  tone="warning"
-                  title={key}
-                  subtitle={t(`configError.requirements.${key}`)}
-                />
-              ))}
-            </RowCard>
-            <Text variant="caption" color="textMuted" isCentered>
-              {t('configError.nextStep')}
-            </Text>
+            >
+              <RowCard>
+                {invalidKeys.map(key => (
+                  <ListRow
+                    key={key}
+
+                    title={key}
+                    subtitle={t(`configError.requirements.${key}`)}
+                  />
+                ))}
+              </RowCard>
+              <Text variant="caption" color="textMuted" isCentered>
+                {t('configError.nextStep')}
+              </Text>
+            </EmptyState>
           </ScrollContent>
         </Screen>
       </ThemeProvider>

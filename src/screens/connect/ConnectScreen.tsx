@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { FamilyHero } from '../../components/device/FamilyHero';
 import { IconButton } from '../../components/IconButton';
 import { ActionBar, Screen, ScrollContent } from '../../components/Screen';
@@ -48,7 +49,7 @@ export const ConnectScreen = ({ navigation, route }: RootScreenProps<'Connect'>)
       header={
         <ScreenHeader
           title={t('connect.title')}
-          trailing={
+          iconButtons={
             <IconButton
               icon="information-circle-outline"
               label={t('connect.aboutDevice')}
@@ -59,19 +60,21 @@ export const ConnectScreen = ({ navigation, route }: RootScreenProps<'Connect'>)
       }
       footer={
         <ActionBar>
-          {otherFamily && (
+          <ButtonRow>
             <Button
-              label={t('connect.switchModel', { model: describeModel(otherFamily) })}
-              onPress={() => checkFamily(otherFamily)}
+              label={isChecking ? t('connect.checking') : checkLabel}
+              icon={failure ? 'refresh' : undefined}
+              variant={otherFamily ? 'secondary' : 'primary'}
+              isLoading={isChecking}
+              onPress={() => checkFamily(family)}
             />
-          )}
-          <Button
-            label={isChecking ? t('connect.checking') : checkLabel}
-            icon={failure ? 'refresh' : undefined}
-            variant={otherFamily ? 'secondary' : 'primary'}
-            isLoading={isChecking}
-            onPress={() => checkFamily(family)}
-          />
+            {otherFamily && (
+              <Button
+                label={t('connect.switchModel', { model: describeModel(otherFamily) })}
+                onPress={() => checkFamily(otherFamily)}
+              />
+            )}
+          </ButtonRow>
         </ActionBar>
       }
     >

@@ -1,8 +1,10 @@
 import { useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /** Keeps the focused field in view when the keyboard shrinks the scroll view. iOS does not. */
 export function useFieldScrolling() {
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const fieldOffsets = useRef(new Map<string, number>());
   const focusedName = useRef<string | null>(null);
@@ -10,7 +12,7 @@ export function useFieldScrolling() {
   const scrollToFocusedField = () => {
     const y = focusedName.current && fieldOffsets.current.get(focusedName.current);
     if (y) {
-      scrollViewRef.current?.scrollTo({ y });
+      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
     }
   };
 

@@ -5,7 +5,6 @@ import { Divider } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { spacing } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useAppDispatch } from '../../hooks/useRedux';
@@ -53,8 +52,8 @@ export const WebInterfaceScreen = ({ navigation, route }: RootScreenProps<'WebIn
       leading={
         <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
       }
-      trailing={
-        <View style={styles.pageControls}>
+      iconButtons={
+        <>
           <IconButton
             icon="arrow-back"
             label={t('webInterface.previousPage')}
@@ -67,7 +66,7 @@ export const WebInterfaceScreen = ({ navigation, route }: RootScreenProps<'WebIn
             isDisabled={!isPageVisible}
             onPress={reloadPage}
           />
-        </View>
+        </>
       }
     />
   );
@@ -94,6 +93,5 @@ export const WebInterfaceScreen = ({ navigation, route }: RootScreenProps<'WebIn
 };
 
 const styles = StyleSheet.create({
-  pageControls: { flexDirection: 'row', marginRight: -spacing.md },
   body: { flex: 1 },
 });

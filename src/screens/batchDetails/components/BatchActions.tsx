@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Dialog } from '../../../components/Dialog';
 import { ActionBar } from '../../../components/Screen';
-import { spacing } from '../../../constants/theme';
 import { useShowToast } from '../../../context/ToastContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useRedux';
@@ -33,13 +32,12 @@ export const BatchActions = ({ summary }: { summary: BatchSummary }) => {
 
   return (
     <ActionBar>
-      <View style={styles.actions}>
+      <ButtonRow>
         {unsentCount > 0 && (
           <Button
             label={t('support.batch.cancel')}
             variant="secondary"
             onPress={() => setIsConfirming(true)}
-            style={styles.action}
           />
         )}
         {canResend ? (
@@ -47,16 +45,11 @@ export const BatchActions = ({ summary }: { summary: BatchSummary }) => {
             label={t('support.batch.resend')}
             isLoading={resend.isPending}
             onPress={resend.runAction}
-            style={styles.action}
           />
         ) : (
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-            style={styles.action}
-          />
+          <Button label={t('common.done')} onPress={() => navigation.goBack()} />
         )}
-      </View>
+      </ButtonRow>
       {isConfirming && unsentCount > 0 && (
         <Dialog
           title={t('support.batch.cancelTitle')}
@@ -73,8 +66,3 @@ export const BatchActions = ({ summary }: { summary: BatchSummary }) => {
     </ActionBar>
   );
 };
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
-  action: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
 import { BATCH_APPEARANCE } from '../../../components/logs/batchAppearance';
 import { ReferenceCode } from '../../../components/logs/ReferenceCode';
-import { Text, useColor } from '../../../components/Text';
-import { radii, spacing, TONE_COLORS } from '../../../constants/theme';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { StatusIcon } from '../../../components/StatusIcon';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../constants/theme';
+import { shouldAnnounceProgress, useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppSelector } from '../../../hooks/useRedux';
 import type { BatchSummary } from '../../../redux/uploadSelectors';
 import { selectUploadPauseReason } from '../../../redux/uploadsSlice';
@@ -30,19 +30,16 @@ const PauseBanner = () => {
 export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
   const { batch, files, queuedCount, state, uploadedCount } = summary;
   const { t } = useTranslation();
-  const { icon, tone } = BATCH_APPEARANCE[state];
-  const { text: iconColor, tint } = TONE_COLORS[tone];
   const total = files.length;
   const heading = t(`support.batch.heading.${state}`, { position: total - queuedCount + 1, total });
-  useAnnouncement(heading);
+  const isAnnounced = state !== 'sending' || shouldAnnounceProgress(total - queuedCount, total);
+  useAnnouncement(isAnnounced ? heading : null);
 
   return (
     <View style={styles.overview}>
       {state === 'queued' && <PauseBanner />}
       <Card style={styles.status}>
-        <View style={[styles.halo, { backgroundColor: useColor(tint) }]}>
-          <Icon name={icon} color={iconColor} size={32} />
-        </View>
+        <StatusIcon {...BATCH_APPEARANCE[state]} />
         <View style={styles.statusText}>
           <Text role="heading" variant="heading" isCentered isTabular>
             {heading}
@@ -60,6 +57,5 @@ export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingTop: spacing.xs },
   status: { gap: spacing.md },
-  halo: { alignSelf: 'center', borderRadius: radii.round, padding: spacing.md },
   statusText: { gap: spacing.xs },
 });

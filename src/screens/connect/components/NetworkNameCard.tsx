@@ -5,9 +5,11 @@ import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { WIFI_NAME_PATTERNS, type DeviceFamily } from '../../../constants/deviceFamilies';
 import { spacing } from '../../../constants/theme';
+import { useLayoutClass } from '../../../hooks/useLayout';
 
 export const NetworkNameCard = ({ family }: { family: DeviceFamily }) => {
   const { t } = useTranslation();
+  const { isCompact } = useLayoutClass();
   return (
     <Card style={styles.card}>
       <IconTile icon="wifi" />
@@ -15,7 +17,7 @@ export const NetworkNameCard = ({ family }: { family: DeviceFamily }) => {
         <Text variant="captionStrong" color="textMuted">
           {t('connect.networkLabel')}
         </Text>
-        <Text variant="heading">{WIFI_NAME_PATTERNS[family]}</Text>
+        <Text variant={isCompact ? 'subheading' : 'heading'}>{WIFI_NAME_PATTERNS[family]}</Text>
       </View>
     </Card>
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -6,12 +5,14 @@ import { HeroArtworkRow, HeroCard } from '../../../components/HeroCard';
 import { Text } from '../../../components/Text';
 import { fixedColors, spacing } from '../../../constants/theme';
 import { useDateFormatter } from '../../../context/DateFormatterContext';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppSelector } from '../../../hooks/useRedux';
 import { describeModel } from '../../../i18n/descriptions';
 import { selectLastCheckedAt } from '../../../redux/connectionSlice';
 import type { DeviceConnectionStatus } from '../../../redux/deviceSelectors';
 import type { Device } from '../../../types/devices';
+
+/** A tail number fits on one line in the largest type. */
+const MAX_TITLE_LENGTH = 10;
 
 const Field = ({ label, value }: { label: string; value: string }) => (
   <View accessible style={styles.field}>
@@ -40,9 +41,8 @@ interface DeviceHeroProps {
 export const DeviceHero = ({ device, status }: DeviceHeroProps) => {
   const { t } = useTranslation();
   const isConnected = status === 'connected';
-  const statusLabel = t(`deviceHub.status.${status}`);
   const model = describeModel(device.family);
-  useAnnouncement(useIsFocused() ? statusLabel : null);
+  const name = device.nickname ?? model;
 
   return (
     <HeroCard gradient={isConnected ? device.family : 'disconnected'}>
@@ -52,12 +52,12 @@ export const DeviceHero = ({ device, status }: DeviceHeroProps) => {
             tone="onHero"
             icon="ellipse"
             iconColor={isConnected ? 'onHeroSuccess' : 'onHeroMuted'}
-            label={statusLabel}
+            label={t(`deviceHub.status.${status}`)}
           />
         </View>
         <View>
-          <Text variant={device.nickname ? 'title' : 'heading'} color="white">
-            {device.nickname ?? model}
+          <Text variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} color="white">
+            {name}
           </Text>
           <Text variant="caption" color="onHeroMuted">
             {device.nickname ? model : t(`families.${device.family}.kind`)}

@@ -22,7 +22,7 @@ export const CheckRow = () => {
       {failure && (
         <Banner
           tone="warning"
-          icon="cloud-offline"
+          icon="cloud-offline-outline"
           title={t(failure === 'offline' ? 'common.internetNeeded' : 'firmware.check.failed')}
           message={t('firmware.check.savedMessage')}
         />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { TransferStatus } from '../../../components/TransferStatus';
 import type { DeviceFamily } from '../../../constants/deviceFamilies';
 import { spacing } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -51,25 +52,15 @@ export const DownloadProgress = ({ family }: { family: DeviceFamily }) => {
   return (
     <View style={styles.container}>
       <ProgressBar label={title} fraction={download.transferredBytes / download.totalBytes} />
-      <View style={styles.row}>
-        <View style={styles.text}>
-          <Text variant="subheading">{title}</Text>
-          <Text variant="caption" color="textMuted" isTabular>
-            {describeSizeProgress(download.transferredBytes, download.totalBytes)}
-          </Text>
-        </View>
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={() => dispatch(cancelPackageDownload(family))}
-        />
-      </View>
+      <TransferStatus
+        title={title}
+        detail={describeSizeProgress(download.transferredBytes, download.totalBytes)}
+        onCancel={() => dispatch(cancelPackageDownload(family))}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md, paddingTop: spacing.xs },
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1 },
 });

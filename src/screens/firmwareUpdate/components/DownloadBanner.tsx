@@ -14,7 +14,7 @@ function describeFailure(failure: DownloadFailure, plan: UpdatePlan, t: TFunctio
     case 'offline':
       return {
         tone: 'warning',
-        icon: 'cloud-offline',
+        icon: 'cloud-offline-outline',
         title: t('common.internetNeeded'),
         message: t('firmware.download.offlineMessage'),
       };

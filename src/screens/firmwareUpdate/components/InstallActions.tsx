@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../constants/theme';
 import { useDependencies } from '../../../context/DependenciesContext';
+import { useLayoutClass } from '../../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useRedux';
 import { selectDeviceConnectionStatus } from '../../../redux/deviceSelectors';
 import { selectRunningInstall } from '../../../redux/firmwareSlice';
@@ -28,6 +29,7 @@ const ConfirmedInstallButton = ({ device, firmwarePackage }: InstallActionsProps
   const { haptics } = useDependencies().platformModules;
   const isRetry = useAppSelector(state => selectInstallWarning(state, device.id)) !== undefined;
   const [isConfirmed, setIsConfirmed] = useState(false);
+  const { isShort } = useLayoutClass();
 
   const toggleConfirmation = () => {
     haptics.trigger('selection');
@@ -39,20 +41,20 @@ const ConfirmedInstallButton = ({ device, firmwarePackage }: InstallActionsProps
   };
 
   return (
-    <>
+    <View style={[styles.actions, isShort && styles.row]}>
       <Touchable
         role="checkbox"
         aria-checked={isConfirmed}
         aria-label={t('firmware.install.confirm')}
         onPress={toggleConfirmation}
-        style={styles.confirmation}
+        style={[styles.confirmation, isShort && styles.fill]}
       >
         <Icon
           name={isConfirmed ? 'checkbox' : 'square-outline'}
           color={isConfirmed ? 'accent' : 'textMuted'}
           size={28}
         />
-        <Text variant="rowTitle" style={styles.label}>
+        <Text variant="rowTitle" style={styles.fill}>
           {t('firmware.install.confirm')}
         </Text>
       </Touchable>
@@ -64,8 +66,9 @@ const ConfirmedInstallButton = ({ device, firmwarePackage }: InstallActionsProps
         }
         isDisabled={!isConfirmed}
         onPress={startInstall}
+        style={isShort && styles.fill}
       />
-    </>
+    </View>
   );
 };
 
@@ -111,11 +114,12 @@ export const InstallActions = ({ device, firmwarePackage }: InstallActionsProps)
 };
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   confirmation: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.md,
-    marginTop: -spacing.xs,
   },
-  label: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { WIFI_NAME_PATTERNS, type DeviceFamily } from '../../../constants/device
 import { REJOIN_HINT_DELAY_MS, VERIFY_TIMEOUT_MS } from '../../../constants/firmware';
 import { spacing } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useLayoutClass } from '../../../hooks/useLayout';
 import { useAppSelector } from '../../../hooks/useRedux';
 import { formatDuration } from '../../../lib/formatting';
 import { selectUploadedBytes, selectVerificationWait } from '../../../redux/firmwareSlice';
@@ -20,9 +20,10 @@ const Status = ({
   message,
   children,
 }: PropsWithChildren<{ title: string; message: string }>) => {
-  useAnnouncement(useIsFocused() ? title : null);
+  useAnnouncement(title);
+  const { isShort } = useLayoutClass();
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, isShort && styles.row]}>
       {children}
       <View style={styles.text}>
         <Text role="heading" variant="heading" isCentered>
@@ -116,5 +117,6 @@ export const VerifyingStatus = ({ family }: { family: DeviceFamily }) => {
 
 const styles = StyleSheet.create({
   status: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.sm },
-  text: { gap: spacing.xs, maxWidth: 330 },
+  row: { flexDirection: 'row', gap: spacing.xxl, justifyContent: 'center' },
+  text: { flexShrink: 1, gap: spacing.xs, maxWidth: 330 },
 });

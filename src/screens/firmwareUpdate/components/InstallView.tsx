@@ -35,7 +35,8 @@ const UploadRow = ({ currentStage, sizeBytes }: { currentStage: Stage; sizeBytes
 /** An install from the tap until its result. */
 export const InstallView = ({ device, install }: { device: Device; install: RunningInstall }) => {
   const { t } = useTranslation();
-  const { isCompact } = useLayoutClass();
+  const { isCompact, isShort } = useLayoutClass();
+  const isScrolling = isCompact || isShort;
   const { phase, sentPackage, stepCount, stepNumber, targetVersion } = install;
   const currentStage = phase === 'verifying' ? 'verify' : 'install';
   // Where the content scrolls, this stays in view at the bottom edge.
@@ -44,7 +45,7 @@ export const InstallView = ({ device, install }: { device: Device; install: Runn
   );
 
   return (
-    <UpdateLayout device={device} actions={isCompact && powerBanner}>
+    <UpdateLayout device={device} actions={isScrolling && powerBanner}>
       <View style={styles.badge}>
         <Badge tone="accent" label={describeStep(stepNumber, stepCount, targetVersion)} />
       </View>
@@ -62,7 +63,7 @@ export const InstallView = ({ device, install }: { device: Device; install: Runn
           detail={phase === 'verifying' && t('firmware.stages.waiting')}
         />
       </StageCard>
-      {!isCompact && powerBanner}
+      {!isScrolling && powerBanner}
     </UpdateLayout>
   );
 };

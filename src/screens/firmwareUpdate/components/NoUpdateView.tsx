@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { ContactSupportButton } from '../../../components/firmware/ContactSupportButton';
 import { STATUS_STYLES } from '../../../components/firmware/updateDescriptions';
@@ -74,23 +74,25 @@ export const NoUpdateView = ({ device }: { device: Device }) => {
   const hasManifest = useAppSelector(selectManifestCheckedAt) !== null;
   const checkDescription = useCheckDescription();
   const description = describeState(status, failure, device, t);
-  useAnnouncement(useIsFocused() && !isChecking ? description.title : null);
+  useAnnouncement(isChecking ? null : description.title);
 
   const actions = (
     <>
       <Text variant="caption" color="textMuted" isCentered>
         {checkDescription}
       </Text>
-      {status === 'noPath' && (
-        <ContactSupportButton device={device} problem={description.message} />
-      )}
-      <Button
-        icon="refresh"
-        label={t(hasManifest ? 'firmware.check.again' : 'firmware.check.action')}
-        variant={status === 'noPath' || status === 'upToDate' ? 'secondary' : 'primary'}
-        isLoading={isChecking}
-        onPress={() => dispatch(checkManifest())}
-      />
+      <ButtonRow>
+        <Button
+          icon="refresh"
+          label={t(hasManifest ? 'firmware.check.again' : 'firmware.check.action')}
+          variant={status === 'noPath' || status === 'upToDate' ? 'secondary' : 'primary'}
+          isLoading={isChecking}
+          onPress={() => dispatch(checkManifest())}
+        />
+        {status === 'noPath' && (
+          <ContactSupportButton device={device} problem={description.message} />
+        )}
+      </ButtonRow>
     </>
   );
   return (

@@ -27,7 +27,8 @@ interface ProgressRingProps {
 
 export const ProgressRing = ({ fraction, label, value, caption }: ProgressRingProps) => {
   const { colors } = useTheme();
-  const sizeStyle = useLayoutClass().isCompact ? styles.compactSize : styles.size;
+  const { hasLargeText, isCompact, isShort } = useLayoutClass();
+  const sizeStyle = (isCompact || isShort) && !hasLargeText ? styles.compactSize : styles.size;
   return (
     <View accessible role="img" aria-label={label} style={[styles.ring, sizeStyle]}>
       <Svg viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`} style={styles.drawing}>

@@ -1,7 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../../hooks/useRedux';
@@ -20,7 +21,7 @@ export const VerifiedView = ({ device, plan }: { device: Device; plan: UpdatePla
     plan && plan.stepNumber > 1
       ? t('firmware.verified.stepTitle', { number: plan.stepNumber - 1, total: plan.stepCount })
       : t('firmware.verified.title');
-  useAnnouncement(useIsFocused() ? title : null);
+  useAnnouncement(title);
 
   const actions = plan ? (
     <Button
@@ -28,14 +29,14 @@ export const VerifiedView = ({ device, plan }: { device: Device; plan: UpdatePla
       onPress={() => dispatch(installNoticeChanged({ deviceId: device.id, notice: null }))}
     />
   ) : (
-    <>
+    <ButtonRow>
       <Button
         label={t('firmware.verified.viewHistory')}
         variant="secondary"
         onPress={() => navigation.navigate('UpdateHistory', { deviceId: device.id })}
       />
       <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-    </>
+    </ButtonRow>
   );
   return (
     <UpdateLayout device={device} actions={actions}>
@@ -47,14 +48,15 @@ export const VerifiedView = ({ device, plan }: { device: Device; plan: UpdatePla
           device: getDeviceName(device),
           version: device.firmwareVersion,
         })}
-      />
-      {plan && (
-        <Banner
-          tone="accent"
-          icon="layers"
-          title={t('firmware.verified.remains', { version: plan.nextPackage.version })}
-        />
-      )}
+      >
+        {plan && (
+          <Banner
+            tone="accent"
+            icon="layers"
+            title={t('firmware.verified.remains', { version: plan.nextPackage.version })}
+          />
+        )}
+      </EmptyState>
     </UpdateLayout>
   );
 };

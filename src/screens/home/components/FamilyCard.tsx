@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { DeviceFamily } from '../../../constants/deviceFamilies';
 import { spacing } from '../../../constants/theme';
+import { useLayoutClass } from '../../../hooks/useLayout';
 
 interface FamilyCardProps {
   family: DeviceFamily;
@@ -19,6 +20,7 @@ interface FamilyCardProps {
 export const FamilyCard = ({ family, isInGrid }: FamilyCardProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isShort } = useLayoutClass();
   const model = t(`families.${family}.name`);
   const text = (
     <>
@@ -48,7 +50,10 @@ export const FamilyCard = ({ family, isInGrid }: FamilyCardProps) => {
       <HeroCard gradient={family} style={styles.card}>
         {isInGrid ? (
           <>
-            <FamilyArtwork family={family} style={styles.gridArtwork} />
+            <FamilyArtwork
+              family={family}
+              style={isShort ? styles.shortArtwork : styles.gridArtwork}
+            />
             {text}
           </>
         ) : (
@@ -62,6 +67,7 @@ export const FamilyCard = ({ family, isInGrid }: FamilyCardProps) => {
 const styles = StyleSheet.create({
   gridCell: { flex: 1 },
   gridArtwork: { height: 140 },
+  shortArtwork: { height: 64 },
   card: { flexGrow: 1 },
   heading: { flexGrow: 1, gap: 2 },
   link: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },

@@ -37,7 +37,7 @@ export const LogReader = ({ logFile }: { logFile: LogFile }) => {
   );
   return (
     <Screen
-      header={<ScreenHeader title={logFile.remoteName} trailing={headerActions} />}
+      header={<ScreenHeader title={logFile.remoteName} iconButtons={headerActions} />}
       footer={
         page?.content.kind === 'text' && (
           <PageBar
@@ -52,6 +52,8 @@ export const LogReader = ({ logFile }: { logFile: LogFile }) => {
       <ScrollContent
         key={page?.readCount}
         ref={scrollViewRef}
+        // It may hold no controls, so a hardware keyboard needs the view itself to take focus.
+        tabIndex={0}
         onContentSizeChange={scrollToRequestedEdge}
       >
         {(page?.position.pageIndex ?? 0) === 0 && <LogDetails logFile={logFile} />}

@@ -28,14 +28,13 @@ export const NoLogsState = ({ device }: { device: Device | undefined }) => {
   };
 
   return (
-    <>
-      <EmptyState
-        icon="documents-outline"
-        title={t('support.noLogs.title')}
-        message={t(device ? 'support.noLogs.deviceMessage' : 'support.noLogs.selectionMessage')}
-        action={isConnected ? downloadAction : emailAction}
-      />
+    <EmptyState
+      icon="documents-outline"
+      title={t('support.noLogs.title')}
+      message={t(device ? 'support.noLogs.deviceMessage' : 'support.noLogs.selectionMessage')}
+      action={isConnected ? downloadAction : emailAction}
+    >
       {isConnected && <TextButton {...emailAction} />}
-    </>
+    </EmptyState>
   );
 };

@@ -7,6 +7,7 @@ import { ActionBar, Screen, ScrollContent } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useShowToast } from '../../../context/ToastContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useLayoutClass } from '../../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useRedux';
 import { selectIsOffline } from '../../../redux/networkSlice';
 import { MAX_BATCH_FILE_COUNT, sendToSupport } from '../../../services/uploads/sendToSupport';
@@ -30,6 +31,7 @@ export const SupportForm = ({ logFiles, problemDevice }: SupportFormProps) => {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const isOffline = useAppSelector(selectIsOffline);
+  const { isShort } = useLayoutClass();
   const draft = useSupportDraft(logFiles, problemDevice);
   const { scrollViewProps, getFieldHandlers } = useFieldScrolling();
   const [batchId, setBatchId] = useState<string | null>(null);
@@ -60,20 +62,21 @@ export const SupportForm = ({ logFiles, problemDevice }: SupportFormProps) => {
   const includedLogFiles = getIncludedLogFiles(files);
   const hasTooManyFiles = includedLogFiles.length > MAX_BATCH_FILE_COUNT;
 
+  const sendButton = (
+    <Button
+      label={t('support.send')}
+      icon="paper-plane-outline"
+      isLoading={isSubmitted}
+      isDisabled={includedLogFiles.length === 0 || hasTooManyFiles}
+      onPress={submitDraft}
+    />
+  );
+
+  // In a short window, a fixed bar and the keyboard would leave no room for the field.
   return (
     <Screen
       header={<ScreenHeader title={t('support.title')} />}
-      footer={
-        <ActionBar>
-          <Button
-            label={t('support.send')}
-            icon="paper-plane-outline"
-            isLoading={isSubmitted}
-            isDisabled={includedLogFiles.length === 0 || hasTooManyFiles}
-            onPress={submitDraft}
-          />
-        </ActionBar>
-      }
+      footer={!isShort && <ActionBar>{sendButton}</ActionBar>}
     >
       <ScrollContent {...scrollViewProps}>
         {isOffline && (
@@ -102,6 +105,7 @@ export const SupportForm = ({ logFiles, problemDevice }: SupportFormProps) => {
           handlers={getFieldHandlers('contact')}
           onChange={draft.setContact}
         />
+        {isShort && sendButton}
       </ScrollContent>
       <DiscardGuard isEnabled={draft.hasTypedText && batchId === null} />
     </Screen>
