@@ -6,7 +6,7 @@ import {
 } from '../../constants/timeouts';
 import { AppError } from '../../lib/AppError';
 import { probeFailed, probeSucceeded } from '../../redux/connectionSlice';
-import { matchesIdentity, selectDeviceByIdentity } from '../../redux/deviceSelectors';
+import { matchesIdentity, selectDevice, selectDeviceByIdentity } from '../../redux/deviceSelectors';
 import type { Device, DeviceIdentity } from '../../types/devices';
 import type { AppThunk } from '../appDependencies';
 import { commitRecordChanges } from '../commitRecordChanges';
@@ -72,17 +72,21 @@ export const readDeviceIdentity =
   };
 
 /**
- * Rejects unless `device` is the one that answers. The caller holds the device queue, so that the
- * check and the request that depends on it are adjacent. One lost probe does not fail the check.
+ * Rejects unless `device` is the one that answers, and is still saved. The caller holds the device
+ * queue, so that the check and the request that depends on it are adjacent. One lost probe does
+ * not fail the check.
  */
 export const confirmDeviceIdentity =
   (device: Device): AppThunk<Promise<DeviceIdentity>> =>
-  async dispatch => {
+  async (dispatch, getState) => {
     for (let attemptCount = 1; attemptCount <= MAX_FAILED_PROBE_COUNT; attemptCount += 1) {
       if (attemptCount > 1) {
         await waitForDuration(PROBE_RETRY_DELAY_MS);
       }
       const identity = await dispatch(readDeviceIdentity()).catch(() => null);
+      if (!selectDevice(getState(), device.id)) {
+        throw new AppError('aborted', `Device ${device.id} was forgotten`);
+      }
       if (!identity) {
         dispatch(recordFailedProbe());
       } else if (matchesIdentity(device, identity)) {
