@@ -25,6 +25,7 @@ export const deviceHubScenarios: Scenario[] = [
   },
   {
     name: 'device-hub-connection',
+    os: 'android',
     simulatorPatch: { network: 'radar400', listingFault: 'timeout' },
     async run(app) {
       await openRadarHub(app);

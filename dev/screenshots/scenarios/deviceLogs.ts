@@ -11,6 +11,7 @@ async function reopenDeviceLogs(app: AppDriver, patch: SimulatorPatch): Promise<
 export const deviceLogsScenarios: Scenario[] = [
   {
     name: 'device-logs-listing',
+    os: 'android',
     simulatorPatch: { network: 'radar400', listingFault: 'timeout' },
     async run(app) {
       await openRadarHub(app);

@@ -35,6 +35,7 @@ export const firmwareScenarios: Scenario[] = [
   },
   {
     name: 'firmware-download',
+    os: 'android',
     simulatorPatch: { network: 'radar400', packageFault: 'badHash' },
     async run(app) {
       await openFirmwareUpdate(app);

@@ -6,6 +6,7 @@ import type { Scenario } from '../scenario';
 export const webInterfaceScenarios: Scenario[] = [
   {
     name: 'web-interface',
+    os: 'android',
     simulatorPatch: { network: 'radar400' },
     async run(app) {
       await openRadarHub(app);
