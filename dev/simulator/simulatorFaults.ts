@@ -1,5 +1,6 @@
 // The simulator's faults, with the labels that the control panel shows. Browser-safe.
 
+/** Faults that any endpoint can have. */
 const REQUEST_FAULTS = {
   serverError: 'Status 500',
   clientError: 'Status 400',
@@ -8,9 +9,6 @@ const REQUEST_FAULTS = {
   loginPage: 'Login page with status 200',
   emptyBody: 'Empty body with status 200',
 } as const;
-
-/** Faults that any endpoint can have. */
-export type RequestFault = keyof typeof REQUEST_FAULTS;
 
 /** Each key is a simulator setting. Its first option is the default. */
 export const FAULT_GROUPS = {

@@ -56,5 +56,3 @@ export function createDateFormatter(locale: string | undefined, uses24HourClock:
     formatFullDateTime: (isoTime: string) => appendTime(formatFullDate(isoTime), isoTime),
   };
 }
-
-export type DateFormatter = ReturnType<typeof createDateFormatter>;

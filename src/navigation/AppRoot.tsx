@@ -2,6 +2,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { SheetProvider } from '../components/SheetProvider';
 import { useAppDispatch, useAppSelector } from '../hooks/useRedux';
+import { selectDoNotFlyWarnings } from '../redux/firmwareWarningSelectors';
 import { selectLaunchStatus } from '../redux/launchSlice';
 import { ErrorScreen } from '../screens/ErrorScreen';
 import { launchApp } from '../services/lifecycle/launchApp';
@@ -18,10 +19,22 @@ const RecoveryScreen = ({ resetErrorBoundary }: FallbackProps) => {
   );
 };
 
-/** Shows the navigator once the first records are loaded. The store outlives a render error. */
-export const AppRoot = () => {
+/** The warnings load before the logs, and a failure to load those must not hide one. */
+const LaunchFailureScreen = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const hasWarning = useAppSelector(state => selectDoNotFlyWarnings(state).length > 0);
+  return (
+    <ErrorScreen
+      title={t(hasWarning ? 'doNotFly.title' : 'common.launchFailed.title')}
+      message={t(hasWarning ? 'doNotFly.launchFailed' : 'common.launchFailed.message')}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: () => dispatch(launchApp()) }}
+    />
+  );
+};
+
+/** Shows the navigator once the first records are loaded. The store outlives a render error. */
+export const AppRoot = () => {
   const isLoading = useAppSelector(state => selectLaunchStatus(state) === 'loading');
   const hasFailed = useAppSelector(state => selectLaunchStatus(state) === 'failed');
 
@@ -30,13 +43,7 @@ export const AppRoot = () => {
     return null;
   }
   if (hasFailed) {
-    return (
-      <ErrorScreen
-        title={t('common.launchFailed.title')}
-        message={t('common.launchFailed.message')}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: () => dispatch(launchApp()) }}
-      />
-    );
+    return <LaunchFailureScreen />;
   }
   return (
     <ErrorBoundary FallbackComponent={RecoveryScreen}>

@@ -39,7 +39,6 @@ const downloadedLogKeysSchema = z.object({
 });
 
 export type LogFile = z.infer<typeof logFileSchema>;
-export type DownloadedLogKeys = z.infer<typeof downloadedLogKeysSchema>;
 
 export const logRecordSchemas = {
   logFile: logFileSchema,

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, waitForText } from '../support/deviceScreens';
-import { deleteSelectedLogs, openSendToSupport, selectAllLogs } from '../support/logScreens';
+import {
+  deleteSelectedLogs,
+  openLogsTab,
+  openSendToSupport,
+  selectAllLogs,
+} from '../support/logScreens';
 import { advanceTime } from '../support/renderApp';
 import { OFFLINE, SLOW_LOG, SLOW_RATE } from '../support/uploads';
 
@@ -22,6 +27,19 @@ describe('Batch Details', () => {
     await pressButton(app, 'Copy');
 
     expect(app.system.clipboardText).toBe(getReferenceCode(app));
+  });
+
+  it('names a log whose record is unreadable as such', async () => {
+    const app = await sendLogs(1, OFFLINE);
+    const storageKey = [...app.system.storedValues.keys()].find(key => key.startsWith('logFile:'));
+    app.system.storedValues.set(storageKey, '{');
+    await app.restartApp();
+
+    await openLogsTab(app);
+    await showSentBatches(app);
+    await pressButton(app, /No reference code yet/);
+
+    expect(screen.getByText('Unreadable log')).toBeOnTheScreen();
   });
 
   it('shows the progress of the file in flight', async () => {

@@ -75,6 +75,16 @@ describe('"Do not fly"', () => {
     },
   );
 
+  it('shows when the launch fails after it has loaded', async () => {
+    const app = await openFailedUpdate();
+    app.phone.operations.failWhen('fileSystem.mkdir');
+
+    await app.restartApp();
+
+    expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+    expect(queryWarning()).toBeOnTheScreen();
+  });
+
   it('stays until a retry is verified', async () => {
     const app = await openFailedUpdate();
 

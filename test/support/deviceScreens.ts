@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import type { SimulatedDeviceId } from '../../dev/simulator/simulatorControl';
 import type { TestPhoneOptions } from './createTestPhone';
-import { advanceTime, advanceUntil, createPlatformPhone, renderApp } from './renderApp';
+import {
+  advanceTime,
+  advanceUntil,
+  createPlatformPhone,
+  renderApp,
+  type RenderedApp,
+} from './renderApp';
 import { seedDevice } from './seedPhone';
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
 const TRANSITION_MS = 600;
 

@@ -2,9 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { SimulatedDeviceId } from '../../dev/simulator/simulatorControl';
 import type { TestPhoneOptions } from './createTestPhone';
 import { openDeviceHub, pressButton, waitForText } from './deviceScreens';
-import type { renderApp } from './renderApp';
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+import { type RenderedApp } from './renderApp';
 
 export const DO_NOT_FLY = 'Do not fly; retry update or contact support';
 export const CONFIRMATION = 'Aircraft on ground, power stable';

@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import type { TestPhoneOptions } from './createTestPhone';
 import { pressButton } from './deviceScreens';
-import { advanceTime, createPlatformPhone, renderApp } from './renderApp';
+import { advanceTime, createPlatformPhone, renderApp, type RenderedApp } from './renderApp';
 import { seedDevice, seedLogs, type SeededLogOptions } from './seedPhone';
+import { openTab } from './tabScreens';
 
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
-
-export async function openLogsTab({ user }: RenderedApp): Promise<void> {
-  await user.press(screen.getByRole('tab', { name: /^Logs/ }));
-  await advanceTime(100);
-}
+/** The tab's name also has the count of unsent logs. */
+export const openLogsTab = (app: RenderedApp) => openTab(app, /^Logs/);
 
 /** Renders the app on home Wi-Fi with logs of a device named N123AB, and opens Local Logs. */
 export async function openLocalLogs(

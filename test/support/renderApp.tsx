@@ -85,3 +85,5 @@ export async function renderApp(phone: TestPhone = createPlatformPhone()) {
     },
   };
 }
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;

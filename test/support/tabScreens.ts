@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import type { TestPhoneOptions } from './createTestPhone';
-import { advanceTime, createPlatformPhone, renderApp } from './renderApp';
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+import { advanceTime, createPlatformPhone, renderApp, type RenderedApp } from './renderApp';
 
 const TAB_LOAD_MS = 500;
 
-export async function openTab({ user }: RenderedApp, name: string): Promise<void> {
+export async function openTab({ user }: RenderedApp, name: string | RegExp): Promise<void> {
   await user.press(screen.getByRole('tab', { name }));
   await advanceTime(TAB_LOAD_MS);
 }

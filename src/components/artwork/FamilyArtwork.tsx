@@ -1,32 +1,24 @@
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Defs, Ellipse, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import type { DeviceFamily } from '../../constants/deviceFamilies';
 import { fixedColors } from '../../constants/theme';
 import { Aircraft } from './Aircraft';
+import { BeamPath } from './BeamPath';
 
 const { onHeroAccent, white } = fixedColors;
 
-const LidarBeam = () => {
-  const gradientId = useId();
-  return (
-    <>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={onHeroAccent} stopOpacity={0.95} />
-          <Stop offset="1" stopColor={onHeroAccent} stopOpacity={0.1} />
-        </LinearGradient>
-      </Defs>
-      <Path d="M100.5 44h3L109 112H95z" fill={`url(#${gradientId})`} />
-      <Ellipse cx={102} cy={112} rx={11} ry={2.5} fill={onHeroAccent} />
-      <G stroke={white} strokeWidth={2}>
-        <Path d="M10 112h76M118 112h32" opacity={0.6} />
-        <Path d="M24 121h16M54 121h16M84 121h16M114 121h16" opacity={0.25} />
-        <Path d="M122 66h12M122 76h6M122 86h12M122 96h6" strokeWidth={1.5} opacity={0.5} />
-      </G>
-    </>
-  );
-};
+const LidarBeam = () => (
+  <>
+    <BeamPath outline="M100.5 44h3L109 112H95z" />
+    <Ellipse cx={102} cy={112} rx={11} ry={2.5} fill={onHeroAccent} />
+    <G stroke={white} strokeWidth={2}>
+      <Path d="M10 112h76M118 112h32" opacity={0.6} />
+      <Path d="M24 121h16M54 121h16M84 121h16M114 121h16" opacity={0.25} />
+      <Path d="M122 66h12M122 76h6M122 86h12M122 96h6" strokeWidth={1.5} opacity={0.5} />
+    </G>
+  </>
+);
 
 const HeadUpDisplay = () => (
   <Path

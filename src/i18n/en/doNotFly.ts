@@ -1,6 +1,8 @@
 export const doNotFly = {
   title: 'Do not fly; retry update or contact support',
   unknownDevice: 'A saved device',
+  launchFailed:
+    'An update of one of your devices is not verified, and the rest of your saved data could not be opened. Tap Retry to see which device.',
   findings: {
     interrupted:
       'The update to {{target}} was interrupted and is not verified. Join the device’s Wi-Fi so that its version can be read.',

@@ -26,7 +26,7 @@ export const privacy = {
     fetchPackages: {
       title: 'Update list',
       detail:
-        'When you open the app or get online, if the last check is over an hour old. Also when you check for updates, and after a refused or damaged download.',
+        'When you open the app or get online, if the last check is over an hour old. Also when you open Firmware Update or check there, and after a refused or damaged download.',
     },
     downloadPackage: {
       title: 'Update packages',

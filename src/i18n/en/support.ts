@@ -81,6 +81,7 @@ export const support = {
     keep: 'Keep',
     cancelled: 'Sending cancelled',
   },
+  unreadableLog: 'Unreadable log',
   failureCause: {
     refused: 'Support’s server refused this file',
     serverError: 'Support’s server had a problem',

@@ -1,7 +1,7 @@
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Defs, Ellipse, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Ellipse, G, Path } from 'react-native-svg';
 import { Aircraft } from '../../../components/artwork/Aircraft';
+import { BeamPath } from '../../../components/artwork/BeamPath';
 import { fixedColors } from '../../../constants/theme';
 import { HEIGHTS_FT } from '../deviceFacts';
 import {
@@ -31,27 +31,15 @@ const CHEVRON_COUNT = 8;
 /** Half widths of the bars of a speech waveform, from top to bottom. */
 const WAVEFORM = [3, 9, 15, 8, 3, 6, 13, 17, 11, 4, 8, 15, 10, 4, 7, 13, 8, 3];
 
-const LidarBeam = () => {
-  const gradientId = useId();
-  return (
-    <>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={onHeroAccent} stopOpacity={0.95} />
-          <Stop offset="1" stopColor={onHeroAccent} stopOpacity={0.15} />
-        </LinearGradient>
-      </Defs>
-      <Path
-        d={`M${LIDAR.x - 1.5} ${LIDAR.y}h3L${LIDAR.x + 15} ${GROUND_Y}h-30z`}
-        fill={`url(#${gradientId})`}
-      />
-      <Ellipse cx={LIDAR.x} cy={GROUND_Y} rx={18} ry={3} fill={onHeroAccent} />
-      <G transform={`translate(${LIDAR.x - 73} ${LIDAR.y - 29}) scale(0.86)`}>
-        <Aircraft hasFloats={false} />
-      </G>
-    </>
-  );
-};
+const LidarBeam = () => (
+  <>
+    <BeamPath outline={`M${LIDAR.x - 1.5} ${LIDAR.y}h3L${LIDAR.x + 15} ${GROUND_Y}h-30z`} />
+    <Ellipse cx={LIDAR.x} cy={GROUND_Y} rx={18} ry={3} fill={onHeroAccent} />
+    <G transform={`translate(${LIDAR.x - 73} ${LIDAR.y - 29}) scale(0.86)`}>
+      <Aircraft hasFloats={false} />
+    </G>
+  </>
+);
 
 /** The warnings have no lower limit in feet, so they fade out. */
 const GearWarnings = () => (

@@ -34,6 +34,15 @@ export const BatchFileRow = memo((file: BatchFile) => {
   const upload = useAppSelector(state => (result ? null : selectActiveUpload(state, file)));
   const isTransferring = upload?.retryAtMs === null;
 
+  // A log whose record is unreadable has only its id.
+  if (fileName === file.fileId) {
+    return (
+      <ListRow
+        title={t('support.unreadableLog')}
+        accessory={<UploadBadge uploadState={file.state} />}
+      />
+    );
+  }
   return (
     <ListRow
       title={fileName}
