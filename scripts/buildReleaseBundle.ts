@@ -41,6 +41,7 @@ export function buildReleaseBundle(platform: MobilePlatform): ReleaseBundle {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     `--assets-dest=${assetsDirectory}`,
     `--bundle-output=${scriptPath}`,
     `--sourcemap-output=${sourceMapPath}`,
