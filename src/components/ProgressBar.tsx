@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { fixedColors, radii } from '../constants/theme';
 import { PROGRESS_INTERVAL_MS } from '../constants/timeouts';
 import { useTheme } from '../context/ThemeContext';
-
-const TIMING = { duration: PROGRESS_INTERVAL_MS, easing: Easing.linear };
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -16,9 +14,12 @@ interface ProgressBarProps {
 export const ProgressBar = ({ fraction, label }: ProgressBarProps) => {
   const { colors } = useTheme();
   const clampedFraction = Math.min(Math.max(fraction || 0, 0), 1);
-  const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: withTiming(clampedFraction, TIMING) }],
-  }));
+  const fillStyle = {
+    transform: [{ scaleX: clampedFraction }],
+    transitionDuration: useReducedMotion() ? 0 : PROGRESS_INTERVAL_MS,
+    transitionProperty: 'transform',
+    transitionTimingFunction: 'linear',
+  } as const;
   return (
     <View
       accessible

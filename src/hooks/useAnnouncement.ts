@@ -24,6 +24,7 @@ export function useAnnouncement(message: string | null): void {
   }, [isFocused, message]);
 }
 
-export function shouldAnnounceProgress(settledCount: number, totalCount: number): boolean {
-  return settledCount % Math.ceil(totalCount / PROGRESS_ANNOUNCEMENT_COUNT) === 0;
+/** Rounds `settledCount` down to the last count that is worth announcing. */
+export function getAnnouncedCount(settledCount: number, totalCount: number): number {
+  return settledCount - (settledCount % Math.ceil(totalCount / PROGRESS_ANNOUNCEMENT_COUNT));
 }

@@ -39,6 +39,8 @@ export const RootNavigator = () => {
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
+          // A detached screen can get `display: none`, and its FlashList then renders every row.
+          detachPreviousScreen: false,
           ...(isMotionReduced && { animation: 'none' }),
         }}
       >

@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '../lib/collections';
 import { recordsChanged } from '../redux/recordsSlice';
 import type { RootState } from '../redux/store';
+import { MAX_KEYS_PER_CALL } from '../storage/recordStorage';
 import {
   RECORD_TYPES,
   type RecordChanges,
@@ -8,9 +9,6 @@ import {
   type RecordType,
 } from '../types/records';
 import type { AppThunk } from './appDependencies';
-
-/** Record storage removes at most this many records in one transaction. */
-const MAX_REMOVALS_PER_TRANSACTION = 500;
 
 const hasEntries = (lists: Record<string, unknown[] | undefined>) =>
   Object.values(lists).some(list => list?.length);
@@ -28,7 +26,7 @@ const removeRecords =
     const keys = RECORD_TYPES.flatMap(type => (idLists[type] ?? []).map(id => ({ type, id })));
     let removedCount = 0;
     try {
-      for (const chunk of splitIntoChunks(keys, MAX_REMOVALS_PER_TRANSACTION)) {
+      for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
         await recordStorage.removeRecords(groupIdsByType(chunk));
         removedCount += chunk.length;
       }

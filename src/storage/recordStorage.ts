@@ -13,7 +13,7 @@ import {
 const SCHEMA_VERSION = 1;
 
 /** Older SQLite accepts at most 999 variables in a query, and AsyncStorage does not split them. */
-const MAX_KEYS_PER_CALL = 500;
+export const MAX_KEYS_PER_CALL = 500;
 
 export interface LoadedRecords {
   records: RecordLists;
@@ -98,5 +98,3 @@ export function createRecordStorage(storage: KeyValueStorageModule) {
     },
   };
 }
-
-export type RecordStorage = ReturnType<typeof createRecordStorage>;

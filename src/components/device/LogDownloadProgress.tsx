@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { shouldAnnounceProgress, useAnnouncement } from '../../hooks/useAnnouncement';
+import { getAnnouncedCount, useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../hooks/useRedux';
 import type { LogDownloadSummary } from '../../redux/logDownloadSelectors';
 import { cancelLogDownloads } from '../../services/logs/downloadLogs';
@@ -16,17 +16,18 @@ export const LogDownloadProgress = ({ deviceId, summary }: LogDownloadProgressPr
   const dispatch = useAppDispatch();
   const { settledCount, status, totalCount } = summary;
   const isCancelling = status === 'cancelling';
-  const title = isCancelling
-    ? t('deviceLogs.run.cancelling')
-    : t('deviceLogs.run.downloading', {
-        position: Math.min(settledCount + 1, totalCount),
-        total: totalCount,
-      });
-  useAnnouncement(shouldAnnounceProgress(settledCount, totalCount) ? title : null);
+  const getTitle = (count: number) =>
+    isCancelling
+      ? t('deviceLogs.run.cancelling')
+      : t('deviceLogs.run.downloading', {
+          position: Math.min(count + 1, totalCount),
+          total: totalCount,
+        });
+  useAnnouncement(getTitle(getAnnouncedCount(settledCount, totalCount)));
 
   return (
     <TransferStatus
-      title={title}
+      title={getTitle(settledCount)}
       detail={t('deviceLogs.run.stayOnWifi')}
       isCancelling={isCancelling}
       onCancel={() => dispatch(cancelLogDownloads(deviceId))}

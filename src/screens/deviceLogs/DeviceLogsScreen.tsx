@@ -9,6 +9,7 @@ import { usePeriodicProbe } from '../../hooks/usePeriodicProbe';
 import { useAppSelector } from '../../hooks/useRedux';
 import { useRouteDevice } from '../../hooks/useRouteDevice';
 import { useSelection } from '../../hooks/useSelection';
+import { getDeviceName } from '../../i18n/descriptions';
 import { groupByKey } from '../../lib/collections';
 import { getLogKey } from '../../lib/logIdentity';
 import { selectDeviceConnectionStatus } from '../../redux/deviceSelectors';
@@ -16,7 +17,7 @@ import { selectDeviceLogs } from '../../redux/logSelectors';
 import type { RemoteLog } from '../../types/logs';
 import type { RootScreenProps } from '../../types/navigation';
 import { DownloadBar } from './components/DownloadBar';
-import { ListingBanners, ListingPlaceholder } from './components/ListingStatus';
+import { ListingPlaceholder } from './components/ListingStatus';
 import { RemoteLogList } from './components/RemoteLogList';
 import { TypeFilter } from './components/TypeFilter';
 
@@ -50,6 +51,7 @@ export const DeviceLogsScreen = ({ route }: RootScreenProps<'DeviceLogs'>) => {
       header={
         <ScreenHeader
           title={t('deviceLogs.title')}
+          subtitle={getDeviceName(device)}
           trailing={hasLogs && <SelectAllButton selection={selection} visibleKeys={visibleKeys} />}
         />
       }
@@ -73,7 +75,6 @@ export const DeviceLogsScreen = ({ route }: RootScreenProps<'DeviceLogs'>) => {
           />
         )}
         <ConnectionBanner device={device} />
-        <ListingBanners deviceId={deviceId} isConnected={isConnected} />
       </Column>
       {hasLogs ? (
         <RemoteLogList deviceId={deviceId} logs={visibleLogs} selection={selection} />

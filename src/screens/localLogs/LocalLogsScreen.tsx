@@ -1,9 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Screen, ScrollContent } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SkeletonList } from '../../components/Skeleton';
+import { spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useRedux';
 import { selectLaunchStatus } from '../../redux/launchSlice';
 import type { TabParamList } from '../../types/navigation';
@@ -33,7 +35,7 @@ export const LocalLogsScreen = ({
     return (
       <Screen header={<TabHeader title={t('localLogs.title')} />}>
         <Column>{sectionSwitch}</Column>
-        <ScrollContent>
+        <ScrollContent contentContainerStyle={styles.skeleton}>
           <SkeletonList />
         </ScrollContent>
       </Screen>
@@ -52,3 +54,7 @@ export const LocalLogsScreen = ({
     />
   );
 };
+
+const styles = StyleSheet.create({
+  skeleton: { paddingTop: spacing.lg },
+});

@@ -7,7 +7,7 @@ import { ReferenceCode } from '../../../components/logs/ReferenceCode';
 import { StatusIcon } from '../../../components/StatusIcon';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../constants/theme';
-import { shouldAnnounceProgress, useAnnouncement } from '../../../hooks/useAnnouncement';
+import { getAnnouncedCount, useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppSelector } from '../../../hooks/useRedux';
 import type { BatchSummary } from '../../../redux/uploadSelectors';
 import { selectUploadPauseReason } from '../../../redux/uploadsSlice';
@@ -31,9 +31,10 @@ export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
   const { batch, files, queuedCount, state, uploadedCount } = summary;
   const { t } = useTranslation();
   const total = files.length;
-  const heading = t(`support.batch.heading.${state}`, { position: total - queuedCount + 1, total });
-  const isAnnounced = state !== 'sending' || shouldAnnounceProgress(total - queuedCount, total);
-  useAnnouncement(isAnnounced ? heading : null);
+  const settledCount = total - queuedCount;
+  const getHeading = (count: number) =>
+    t(`support.batch.heading.${state}`, { position: count + 1, total });
+  useAnnouncement(getHeading(getAnnouncedCount(settledCount, total)));
 
   return (
     <View style={styles.overview}>
@@ -42,7 +43,7 @@ export const BatchOverview = ({ summary }: { summary: BatchSummary }) => {
         <StatusIcon {...BATCH_APPEARANCE[state]} />
         <View style={styles.statusText}>
           <Text role="heading" variant="heading" isCentered isTabular>
-            {heading}
+            {getHeading(settledCount)}
           </Text>
           <Text color="textMuted" isCentered>
             {t(`support.batch.message.${state}`, { uploadedCount, total })}

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/Screen';
 import { SkeletonList } from '../../../components/Skeleton';
 import { MAX_LISTED_LOG_COUNT } from '../../../constants/limits';
+import { spacing } from '../../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useRedux';
+import { selectDeviceConnectionStatus } from '../../../redux/deviceSelectors';
 import { selectDeviceLogs } from '../../../redux/logSelectors';
 import { refreshDeviceLogs } from '../../../services/logs/refreshDeviceLogs';
 
@@ -21,17 +24,24 @@ function useListingStatus(deviceId: string) {
 }
 
 /** What is wrong with the listing that is on screen. */
-export const ListingBanners = (props: { deviceId: string; isConnected: boolean }) => {
+export const ListingBanners = ({ deviceId }: { deviceId: string }) => {
   const { t } = useTranslation();
-  const { errorMessage, listing, refreshList } = useListingStatus(props.deviceId);
+  const { errorMessage, listing, refreshList } = useListingStatus(deviceId);
+  const isConnected = useAppSelector(
+    state => selectDeviceConnectionStatus(state, deviceId) === 'connected',
+  );
   const unreadableCount = listing?.unreadableCount ?? 0;
+  const refreshError = isConnected && listing?.logs.length ? errorMessage : null;
+  if (!refreshError && unreadableCount === 0) {
+    return null;
+  }
   return (
-    <>
-      {props.isConnected && errorMessage && Boolean(listing?.logs.length) && (
+    <View style={styles.banners}>
+      {refreshError && (
         <Banner
           tone="warning"
           title={t('deviceLogs.refreshFailed')}
-          message={errorMessage}
+          message={refreshError}
           action={{ label: t('common.retry'), onPress: refreshList }}
         />
       )}
@@ -41,7 +51,7 @@ export const ListingBanners = (props: { deviceId: string; isConnected: boolean }
           title={t('deviceLogs.unreadableEntries', { count: unreadableCount })}
         />
       )}
-    </>
+    </View>
   );
 };
 
@@ -51,6 +61,7 @@ export const ListingPlaceholder = ({ deviceId }: { deviceId: string }) => {
   const { errorMessage, isLoading, listing, refreshList } = useListingStatus(deviceId);
   return (
     <ScrollContent>
+      <ListingBanners deviceId={deviceId} />
       {errorMessage && (
         <EmptyState
           icon="alert-circle-outline"
@@ -77,3 +88,7 @@ export const ListingPlaceholder = ({ deviceId }: { deviceId: string }) => {
     </ScrollContent>
   );
 };
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm, paddingTop: spacing.sm },
+});

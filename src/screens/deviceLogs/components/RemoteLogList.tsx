@@ -9,6 +9,7 @@ import { groupByKey } from '../../../lib/collections';
 import { getLogKey } from '../../../lib/logIdentity';
 import { refreshDeviceLogs } from '../../../services/logs/refreshDeviceLogs';
 import type { RemoteLog } from '../../../types/logs';
+import { ListingBanners } from './ListingStatus';
 import { RemoteLogRow } from './RemoteLogRow';
 
 const getDayStartMs = (log: RemoteLog) =>
@@ -53,6 +54,7 @@ export const RemoteLogList = ({ deviceId, logs, selection }: RemoteLogListProps)
       groups={groups}
       getKey={getLogKey}
       renderRow={renderRow}
+      ListHeaderComponent={<ListingBanners deviceId={deviceId} />}
       refreshing={isRefreshing}
       onRefresh={refreshList}
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { GroupedList } from '../../../components/GroupedList';
@@ -10,9 +10,14 @@ import { LocalLogRow, type SelectionModeProps } from './LocalLogRow';
 
 const getLogFileId = (logFile: ListedLog) => logFile.id;
 
+interface LocalLogListProps extends SelectionModeProps {
+  groups: DeviceLogGroup[];
+  header: ReactElement | null;
+}
+
 /** The stored logs by device, or the empty state. */
-export const LocalLogList = (props: SelectionModeProps & { groups: DeviceLogGroup[] }) => {
-  const { groups, selection, isSelecting, onStartSelecting } = props;
+export const LocalLogList = (props: LocalLogListProps) => {
+  const { groups, header, selection, isSelecting, onStartSelecting } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -51,5 +56,12 @@ export const LocalLogList = (props: SelectionModeProps & { groups: DeviceLogGrou
       </ScrollContent>
     );
   }
-  return <GroupedList groups={listGroups} getKey={getLogFileId} renderRow={renderRow} />;
+  return (
+    <GroupedList
+      groups={listGroups}
+      getKey={getLogFileId}
+      renderRow={renderRow}
+      ListHeaderComponent={header}
+    />
+  );
 };

@@ -7,11 +7,14 @@ import { SelectionMark } from '../../../components/SelectionMark';
 import { useDateFormatter } from '../../../context/DateFormatterContext';
 import { useAppSelector } from '../../../hooks/useRedux';
 import { useIsSelected, type Selection } from '../../../hooks/useSelection';
-import { capitalizeText, formatSize, joinDetails } from '../../../lib/formatting';
+import {
+  capitalizeText,
+  formatSize,
+  joinDetails,
+  preventLineBreaks,
+} from '../../../lib/formatting';
 import type { ListedLog } from '../../../redux/localLogSelectors';
 import { selectLogFile } from '../../../redux/logSelectors';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export interface SelectionModeProps {
   selection: Selection;
@@ -45,7 +48,7 @@ export const LocalLogRow = memo((props: SelectionModeProps & { logFile: ListedLo
         capitalizeText(logFile.logType),
         formatSize(logFile.sizeBytes),
         // In a narrow row, the date and time move to the next line together.
-        date.replace(/ /g, NO_BREAK_SPACE),
+        preventLineBreaks(date),
       )}
       accessory={uploadState && <UploadBadge uploadState={uploadState} />}
       trailing={null}

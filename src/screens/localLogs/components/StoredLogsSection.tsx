@@ -10,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
+import { useLayoutClass } from '../../../hooks/useLayout';
 import { useAppSelector } from '../../../hooks/useRedux';
 import { useSelection } from '../../../hooks/useSelection';
 import { sumSizeBytes } from '../../../lib/collections';
@@ -34,6 +35,7 @@ export const StoredLogsSection = ({
 }: StoredLogsSectionProps) => {
   const { t } = useTranslation();
   const groups = useFocusedSelector(selectDeviceLogGroups);
+  const { hasLargeText, isShort } = useLayoutClass();
   const selection = useSelection();
   const [isSelectionModeOn, setIsSelectionModeOn] = useState(false);
   const [logsToDelete, setLogsToDelete] = useState<ListedLog[] | null>(null);
@@ -64,6 +66,16 @@ export const StoredLogsSection = ({
     logs: t('common.logCount', { count: logFiles.length }),
     size: formatSize(sumSizeBytes(logFiles)),
   });
+  const deviceFilter =
+    groups.length > 1 ? (
+      <DeviceFilter
+        groups={groups}
+        selectedDeviceId={chosenGroup?.deviceId}
+        onSelect={onSelectDevice}
+      />
+    ) : null;
+  // Where height is scarce, the filter scrolls with the list.
+  const isFilterPinned = !isShort && !hasLargeText;
   const modeButton = isSelecting ? (
     <TextButton label={t('common.done')} onPress={stopSelecting} />
   ) : (
@@ -89,23 +101,18 @@ export const StoredLogsSection = ({
         {isSelecting ? (
           <View style={styles.selectionRow}>
             <Text color="textMuted" style={styles.selectionHint}>
-              {t('localLogs.selectionHint')}
+              {!hasLargeText && t('localLogs.selectionHint')}
             </Text>
             <SelectAllButton selection={selection} visibleKeys={logFileIds} />
           </View>
         ) : (
           sectionSwitch
         )}
-        {groups.length > 1 && (
-          <DeviceFilter
-            groups={groups}
-            selectedDeviceId={chosenGroup?.deviceId}
-            onSelect={onSelectDevice}
-          />
-        )}
+        {isFilterPinned && deviceFilter}
       </Column>
       <LocalLogList
         groups={visibleGroups}
+        header={isFilterPinned ? null : deviceFilter}
         selection={selection}
         isSelecting={isSelecting}
         onStartSelecting={startSelecting}
