@@ -1,5 +1,5 @@
 import { AppError } from '../lib/AppError';
-import { splitIntoChunks } from '../lib/collections';
+import { groupByKey, splitIntoChunks } from '../lib/collections';
 import type { KeyValueStorageModule } from '../types/platformModules';
 import {
   RECORD_TYPES,
@@ -14,6 +14,8 @@ const SCHEMA_VERSION = 1;
 
 /** Older SQLite accepts at most 999 variables in a query, and AsyncStorage does not split them. */
 export const MAX_KEYS_PER_CALL = 500;
+
+export type StorageKeysByType = Map<string, string[]>;
 
 export interface LoadedRecords {
   records: RecordLists;
@@ -43,11 +45,10 @@ async function convertStorageError<Result>(call: Promise<Result>, callName: stri
 
 /** One AsyncStorage key per record. Callers serialize writes; see `commitRecordChanges`. */
 export function createRecordStorage(storage: KeyValueStorageModule) {
-  async function loadType(type: RecordType, storageKeys: string[]) {
+  async function loadType(type: RecordType, typeKeys: string[] = []) {
     const prefix = getStorageKey(type, '');
     const records: StoredRecord[] = [];
     const unreadableIds: string[] = [];
-    const typeKeys = storageKeys.filter(key => key.startsWith(prefix));
     for (const keys of splitIntoChunks(typeKeys, MAX_KEYS_PER_CALL)) {
       const values = await convertStorageError(storage.getMany(keys), 'getMany');
       for (const key of keys) {
@@ -63,10 +64,21 @@ export function createRecordStorage(storage: KeyValueStorageModule) {
     return { type, records, unreadableIds };
   }
 
+  async function listKeysByType(): Promise<StorageKeysByType> {
+    const storageKeys = await convertStorageError(storage.getAllKeys(), 'getAllKeys');
+    return groupByKey(storageKeys, key => key.slice(0, key.indexOf(':')));
+  }
+
   return {
-    async loadRecords(types: readonly RecordType[]): Promise<LoadedRecords> {
-      const storageKeys = await convertStorageError(storage.getAllKeys(), 'getAllKeys');
-      const results = await Promise.all(types.map(type => loadType(type, storageKeys)));
+    listKeysByType,
+
+    /** Listing thousands of keys is slow, so a caller that loads in stages passes one listing. */
+    async loadRecords(
+      types: readonly RecordType[],
+      listedKeys?: StorageKeysByType,
+    ): Promise<LoadedRecords> {
+      const keysByType = listedKeys ?? (await listKeysByType());
+      const results = await Promise.all(types.map(type => loadType(type, keysByType.get(type))));
       return {
         records: Object.fromEntries(results.map(result => [result.type, result.records])),
         unreadableIds: Object.fromEntries(

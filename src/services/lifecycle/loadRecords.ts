@@ -1,5 +1,6 @@
 import { launchStatusChanged, unreadableRecordsFound } from '../../redux/launchSlice';
 import { recordsChanged } from '../../redux/recordsSlice';
+import type { StorageKeysByType } from '../../storage/recordStorage';
 import { RECORD_TYPES, type RecordType } from '../../types/records';
 import type { AppThunk } from '../appDependencies';
 import { recoverInterruptedUpdates } from '../firmware/firmwareLifecycle';
@@ -11,9 +12,9 @@ const DEFERRED_TYPES: RecordType[] = ['logFile', 'downloadedLogKeys', 'videoItem
 const INITIAL_TYPES = RECORD_TYPES.filter(type => !DEFERRED_TYPES.includes(type));
 
 const loadRecordTypes =
-  (types: RecordType[]): AppThunk =>
+  (types: RecordType[], keysByType: StorageKeysByType): AppThunk =>
   async (dispatch, _getState, { recordStorage }) => {
-    const { records, unreadableIds } = await recordStorage.loadRecords(types);
+    const { records, unreadableIds } = await recordStorage.loadRecords(types, keysByType);
     dispatch(recordsChanged({ save: records }));
     dispatch(unreadableRecordsFound(unreadableIds));
   };
@@ -21,13 +22,14 @@ const loadRecordTypes =
 /** Loads the records and repairs what an interrupted run left. A failed read leads to no write. */
 export const loadRecords =
   (onInitialRecordsLoaded: () => void): AppThunk =>
-  async (dispatch, _getState, { fileStorage }) => {
+  async (dispatch, _getState, { fileStorage, recordStorage }) => {
     dispatch(launchStatusChanged('loading'));
     try {
-      await dispatch(loadRecordTypes(INITIAL_TYPES));
+      const keysByType = await recordStorage.listKeysByType();
+      await dispatch(loadRecordTypes(INITIAL_TYPES, keysByType));
       dispatch(launchStatusChanged('loadingLogs'));
       onInitialRecordsLoaded();
-      await dispatch(loadRecordTypes(DEFERRED_TYPES));
+      await dispatch(loadRecordTypes(DEFERRED_TYPES, keysByType));
       await fileStorage.createDirectories();
     } catch {
       dispatch(launchStatusChanged('failed'));
