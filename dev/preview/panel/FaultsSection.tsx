@@ -41,7 +41,7 @@ export const FaultsSection = ({ state, updateState }: SectionProps) => {
           onCommit={fileName => updateState({ faultyFileName: fileName || null })}
         />
       </div>
-      <div>
+      <div className="field-actions">
         <Button
           icon="bug-outline"
           label="Corrupt stored packages"

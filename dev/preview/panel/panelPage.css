@@ -87,6 +87,10 @@
   gap: 12px;
 }
 
+.field-actions {
+  margin-top: 12px;
+}
+
 .field-pairs {
   display: grid;
   grid-template-columns: 1fr 1fr;

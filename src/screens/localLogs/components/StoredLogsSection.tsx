@@ -8,6 +8,7 @@ import { TabHeader } from '../../../components/ScreenHeader';
 import { SelectAllButton } from '../../../components/SelectAllButton';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
+import { spacing } from '../../../constants/theme';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useLayoutClass } from '../../../hooks/useLayout';
@@ -112,7 +113,7 @@ export const StoredLogsSection = ({
       </Column>
       <LocalLogList
         groups={visibleGroups}
-        header={isFilterPinned ? null : deviceFilter}
+        header={isFilterPinned ? null : <View style={styles.listHeader}>{deviceFilter}</View>}
         selection={selection}
         isSelecting={isSelecting}
         onStartSelecting={startSelecting}
@@ -129,6 +130,7 @@ export const StoredLogsSection = ({
 };
 
 const styles = StyleSheet.create({
+  listHeader: { paddingTop: spacing.sm },
   selectionRow: { alignItems: 'center', flexDirection: 'row' },
   selectionHint: { flex: 1 },
 });
