@@ -30,7 +30,7 @@ export async function downloadToFile(
   let failure: unknown;
   let stopTimer: ReturnType<typeof setTimeout> | undefined;
   let stopWaiting = () => {};
-  const gaveUp = new Promise<null>(resolve => {
+  const waitEnded = new Promise<null>(resolve => {
     stopWaiting = () => resolve(null);
   });
 
@@ -55,7 +55,7 @@ export async function downloadToFile(
     stopTimer = setTimeout(stopWaiting, TRANSFER_IDLE_TIMEOUT_MS);
   };
   signal.addEventListener('abort', stopJob);
-  const result = await Promise.race([job.promise, gaveUp]).catch(error => {
+  const result = await Promise.race([job.promise, waitEnded]).catch(error => {
     failure = error;
     return null;
   });
