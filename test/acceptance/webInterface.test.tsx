@@ -210,6 +210,7 @@ describe('browser data', () => {
     await openWebInterface();
     const sessionValues = new Map();
     const pageGlobals = {
+      indexedDB: {},
       localStorage: { clear: jest.fn() },
       sessionStorage: {
         getItem: key => sessionValues.get(key),

@@ -5,21 +5,10 @@ import { useDependencies } from '../../../context/DependenciesContext';
 import { useAppDispatch } from '../../../hooks/useRedux';
 import { probeConnection } from '../../../services/connection/checkConnection';
 import type { WebViewHandle } from '../../../types/platformModules';
+import { CLEAR_STORAGE_SCRIPT } from '../clearStorageScript';
 import { useOriginLock } from '../useOriginLock';
 import { LoadProgress } from './LoadProgress';
 import { PageSkeleton } from './PageSkeleton';
-
-/**
- * Every device has the same origin. Android's `incognito` keeps localStorage, and an older system
- * WebView ignores `profile`, so each new WebView, whose sessionStorage is empty, clears it once.
- */
-const CLEAR_STORAGE_SCRIPT = `
-  if (!sessionStorage.getItem('roundout.isStorageCleared')) {
-    localStorage.clear();
-    sessionStorage.setItem('roundout.isStorageCleared', 'true');
-  }
-  true;
-`;
 
 /** The first page shows from this progress on, because one slow resource can delay the rest. */
 const CONTENT_LOAD_FRACTION = 0.5;
