@@ -1,4 +1,6 @@
+import { advanceTime, advanceUntilSettled } from '../../../test/support/advanceTime';
 import { launchAppWithDeviceLogs } from '../../../test/support/logDownloads';
+import { refreshDeviceLogs } from './refreshDeviceLogs';
 
 const LOG = { name: 'a.log', date: '2027-01-08T10:00:00Z', sizeBytes: 100 };
 
@@ -17,4 +19,17 @@ it('replaces a listing in which only a size changed', async () => {
   await app.replaceDeviceLogs([{ ...LOG, sizeBytes: 200 }]);
 
   expect(app.getListedLogs()).toMatchObject([{ sizeBytes: 200 }]);
+});
+
+it('finds the device unreachable without a periodic probe if it goes during the listing', async () => {
+  const app = await launchAppWithDeviceLogs([LOG]);
+  app.world.applyPatch({ listingFault: 'timeout' });
+  const refresh = app.store.dispatch(refreshDeviceLogs(app.device.id));
+  await advanceTime(1_000);
+
+  app.world.applyPatch({ deviceFault: 'connectionReset' });
+  await advanceUntilSettled(refresh);
+  await advanceTime(3_000);
+
+  expect(app.store.getState().connection.status).toBe('unreachable');
 });

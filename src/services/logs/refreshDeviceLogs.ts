@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '../../constants/timeouts';
-import { getErrorCode } from '../../lib/AppError';
+import { getErrorCode, isConnectionError } from '../../lib/AppError';
 import { haveSameKeys } from '../../lib/collections';
 import { getLogKey } from '../../lib/logIdentity';
 import { deviceLogsChanged } from '../../redux/deviceLogsSlice';
@@ -7,6 +7,7 @@ import { selectDevice } from '../../redux/deviceSelectors';
 import { selectDeviceLogs } from '../../redux/logSelectors';
 import type { LogListing } from '../../types/logs';
 import type { AppThunk } from '../appDependencies';
+import { checkConnection } from '../connection/checkConnection';
 import { confirmDeviceIdentity } from '../connection/probeDevice';
 import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
 import { pruneLogKeys } from './rememberLogKeys';
@@ -46,5 +47,9 @@ export const refreshDeviceLogs =
         }
       } catch (error) {
         dispatch(deviceLogsChanged({ deviceId, isLoading: false, errorCode: getErrorCode(error) }));
+        if (isConnectionError(error)) {
+          // The periodic probes were skipped during the request, and would take 30 s to decide.
+          void dispatch(checkConnection());
+        }
       }
     });
