@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/Badge';
 import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useAppSelector } from '../../../hooks/useRedux';
 import { selectIsInstalling } from '../../../redux/firmwareSelectors';
-import { selectDeviceLogs, selectNewLogs } from '../../../redux/logSelectors';
 import { FirmwareRow } from './FirmwareRow';
+import { LogsRow } from './LogsRow';
 
 interface DeviceActionsProps {
   deviceId: string;
@@ -19,14 +17,8 @@ export const DeviceActions = ({ deviceId, isConnected }: DeviceActionsProps) => 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isInstalling = useAppSelector(selectIsInstalling);
-  const listing = useAppSelector(state => selectDeviceLogs(state, deviceId).listing);
-  const newLogCount = useFocusedSelector(state => selectNewLogs(state, deviceId).length);
   const isAvailable = isConnected && !isInstalling;
   const installNote = isInstalling ? t('deviceHub.unavailableDuringUpdate') : null;
-  const logsSubtitle =
-    isAvailable && listing
-      ? t('deviceHub.logsOnDevice', { count: listing.logs.length })
-      : t('deviceHub.logsSubtitle');
 
   return (
     <RowCard>
@@ -37,19 +29,7 @@ export const DeviceActions = ({ deviceId, isConnected }: DeviceActionsProps) => 
         isDisabled={!isAvailable}
         onPress={() => navigation.navigate('WebInterface', { deviceId })}
       />
-      <ListRow
-        icon="documents-outline"
-        title={t('deviceHub.logs')}
-        subtitle={installNote ?? logsSubtitle}
-        accessory={
-          isAvailable &&
-          newLogCount > 0 && (
-            <Badge tone="accent" label={t('deviceHub.newLogs', { count: newLogCount })} />
-          )
-        }
-        isDisabled={!isAvailable}
-        onPress={() => navigation.navigate('DeviceLogs', { deviceId })}
-      />
+      <LogsRow deviceId={deviceId} isAvailable={isAvailable} installNote={installNote} />
       <FirmwareRow deviceId={deviceId} isConnected={isConnected} />
     </RowCard>
   );

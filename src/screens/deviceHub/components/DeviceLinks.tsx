@@ -7,23 +7,29 @@ import { useShowLocalLogs } from '../../../hooks/useShowLocalLogs';
 import { selectDeviceLogFiles } from '../../../redux/logSelectors';
 import type { Device } from '../../../types/devices';
 
+const SavedLogsRow = ({ deviceId }: { deviceId: string }) => {
+  const { t } = useTranslation();
+  const showLocalLogs = useShowLocalLogs(deviceId);
+  const logCount = useFocusedSelector(state => selectDeviceLogFiles(state, deviceId).length);
+  return (
+    <ListRow
+      icon="phone-portrait-outline"
+      title={t('deviceHub.savedLogs')}
+      subtitle={t('deviceHub.savedLogsSubtitle', { count: logCount })}
+      onPress={showLocalLogs}
+    />
+  );
+};
+
 /** What is available without a connection. */
 export const DeviceLinks = ({ device }: { device: Device }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showLocalLogs = useShowLocalLogs(device.id);
-  const logCount = useFocusedSelector(state => selectDeviceLogFiles(state, device.id).length);
+  const hasLogs = useFocusedSelector(state => selectDeviceLogFiles(state, device.id).length > 0);
 
   return (
     <RowCard>
-      {logCount > 0 && (
-        <ListRow
-          icon="phone-portrait-outline"
-          title={t('deviceHub.savedLogs')}
-          subtitle={t('deviceHub.savedLogsSubtitle', { count: logCount })}
-          onPress={showLocalLogs}
-        />
-      )}
+      {hasLogs && <SavedLogsRow deviceId={device.id} />}
       <ListRow
         icon="chatbubble-ellipses-outline"
         title={t('deviceHub.reportProblem')}
