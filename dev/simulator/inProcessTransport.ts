@@ -87,7 +87,7 @@ export function createFileReceiver(
       receivedBytes += chunk.length;
       onProgress(receivedBytes);
     });
-    return { contentLengthBytes: response.body.sizeBytes };
+    return { sizeBytes: receivedBytes, contentLengthBytes: response.body.sizeBytes };
   };
 }
 

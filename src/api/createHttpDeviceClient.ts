@@ -17,12 +17,13 @@ export function createHttpDeviceClient(
   deviceBaseUrl: string,
 ): DeviceClient {
   const { crypto, fileSystem, operatingSystem } = platformModules;
-  const headers = {
+  // A pooled socket stays on the network that opened it, and OkHttp resends a POST on a stale one.
+  const headers = { ...(operatingSystem === 'android' && { Connection: 'close' }) };
+  // React Native's HTTP client has a disk cache. `downloadToFile` uses none.
+  const axiosInstance = createAxiosInstance(deviceBaseUrl, {
+    ...headers,
     'Cache-Control': 'no-cache, no-store',
-    // A pooled socket stays on the network that opened it, and OkHttp resends a POST on a stale one.
-    ...(operatingSystem === 'android' && { Connection: 'close' }),
-  };
-  const axiosInstance = createAxiosInstance(deviceBaseUrl, headers);
+  });
 
   // Every device has the same address, so a cached response could come from another device.
   const addCacheBuster = (path: string) => `${path}?nonce=${crypto.randomUUID()}`;

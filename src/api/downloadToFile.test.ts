@@ -38,6 +38,15 @@ describe('downloadToFile', () => {
     expect(await download).toEqual({ contentLengthBytes });
   });
 
+  it('returns the size that the library wrote, not the announced one', async () => {
+    const { download, job } = startDownload();
+
+    job.begin({ statusCode: 200, contentLength: 1_000 });
+    job.resolve({ statusCode: 200, bytesWritten: 400 });
+
+    expect(await download).toMatchObject({ sizeBytes: 400 });
+  });
+
   it('asks for an uncached and uncompressed body, whose size can be checked', () => {
     const { job } = startDownload();
 

@@ -73,5 +73,5 @@ export async function downloadToFile(
   if (!result) {
     throw new AppError('noResponse', `GET ${url} was interrupted`, { cause: failure });
   }
-  return { contentLengthBytes };
+  return { sizeBytes: result.bytesWritten, contentLengthBytes };
 }

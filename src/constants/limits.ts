@@ -13,3 +13,6 @@ export const FREE_SPACE_FACTOR = 2;
 
 /** The largest read into JavaScript. Its base64 text stays under 1 MB. */
 export const READ_CHUNK_BYTES = 512 * 1024;
+
+/** A larger log starts a new group, so that finished logs are stored before it transfers. */
+export const MAX_GROUPED_LOG_BYTES = 250_000;

@@ -10,3 +10,6 @@ export const REQUEST_TIMEOUT_MS = 30_000;
 export const TRANSFER_IDLE_TIMEOUT_MS = 15_000;
 
 export const PROGRESS_INTERVAL_MS = 250;
+
+/** For this long after a serial check, a log needs no check of its own: a Wi-Fi change is slower. */
+export const LOG_GROUP_DURATION_MS = 500;

@@ -1,11 +1,13 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { AppErrorCode } from '../lib/AppError';
+import { getErrorCode, type AppErrorCode } from '../lib/AppError';
 import { getLogKey } from '../lib/logIdentity';
 import type { RemoteLog } from '../types/logs';
 import { recordsChanged } from './recordsSlice';
 
-export type LogDownloadOutcome =
+type LogDownloadOutcome =
   { status: 'saved' } | { status: 'duplicate' } | { status: 'failed'; errorCode: AppErrorCode };
+
+type SettledLog = LogDownloadOutcome & { log: RemoteLog };
 
 export interface LogDownloadProgress {
   logKey: string;
@@ -22,6 +24,10 @@ export interface LogDownloadRun {
   logs: RemoteLog[];
   /** By log key. A log with no outcome is waiting or in progress, or the run ended before it. */
   outcomes: Record<string, LogDownloadOutcome>;
+}
+
+export function createFailure(log: RemoteLog, error: unknown): SettledLog {
+  return { log, status: 'failed', errorCode: getErrorCode(error) };
 }
 
 export function isRunActive(run: Pick<LogDownloadRun, 'status'> | null): boolean {
@@ -52,8 +58,10 @@ export const logDownloadsSlice = createSlice({
     logDownloadProgressed(state, action: PayloadAction<LogDownloadProgress>) {
       state.progress = action.payload;
     },
-    logDownloadsSettled(state, action: PayloadAction<Record<string, LogDownloadOutcome>>) {
-      Object.assign(state.run?.outcomes ?? {}, action.payload);
+    logDownloadsSettled({ run }, action: PayloadAction<SettledLog[]>) {
+      if (run) {
+        action.payload.forEach(({ log, ...outcome }) => (run.outcomes[getLogKey(log)] = outcome));
+      }
     },
     logDownloadRunStatusChanged(state, action: PayloadAction<LogDownloadRun['status']>) {
       if (state.run) {

@@ -18,6 +18,8 @@ export interface TransferOptions extends RequestOptions {
 
 /** The file can be shorter than `contentLengthBytes`. A rejected download can leave a partial file. */
 export interface DownloadResult {
+  /** The size of the written file. */
+  sizeBytes: number;
   contentLengthBytes: number | null;
 }
 

@@ -111,7 +111,8 @@ describeContract('downloading a log', getTarget => {
   ])('writes the exact bytes of %s', async (_description, log) => {
     const result = await downloadLog(log);
 
-    expect(result).toEqual({ contentLengthBytes: log.content.sizeBytes });
+    const { sizeBytes } = log.content;
+    expect(result).toEqual({ sizeBytes, contentLengthBytes: sizeBytes });
     expect(readDownload().equals(readAllBytes(log.content))).toBe(true);
   });
 
@@ -126,7 +127,7 @@ describeContract('downloading a log', getTarget => {
   it('returns all of a log that grew after the listing', async () => {
     getTarget().world.applyPatch({ logFault: 'grown' });
 
-    expect(await downloadLog()).toEqual({ contentLengthBytes: 100_200 });
+    expect(await downloadLog()).toEqual({ sizeBytes: 100_200, contentLengthBytes: 100_200 });
     expect(readDownload()).toHaveLength(100_200);
   });
 
@@ -143,7 +144,7 @@ describeContract('downloading a log', getTarget => {
   it('is not affected by a fault for another file', async () => {
     getTarget().world.applyPatch({ logFault: 'notFound', faultyFileName: 'other.log' });
 
-    expect(await downloadLog()).toEqual({ contentLengthBytes: 100_000 });
+    expect(await downloadLog()).toEqual({ sizeBytes: 100_000, contentLengthBytes: 100_000 });
   });
 
   describe('that stalls', () => {

@@ -1,5 +1,6 @@
 import { advanceTime, advanceUntil, advanceUntilSettled } from '../../../test/support/advanceTime';
 import { launchAppWithDeviceLogs } from '../../../test/support/logDownloads';
+import { MAX_GROUPED_LOG_BYTES } from '../../constants/limits';
 import { retryLogDownloads } from './downloadLogs';
 
 const THREE_LOGS = ['a.log', 'b.log', 'c.log'].map(name => ({ name, sizeBytes: 200_000 }));
@@ -116,7 +117,8 @@ describe('a device that is lost during a run', () => {
   });
 
   it('ends the run with one status and no failure per log', async () => {
-    const app = await launchAppWithDeviceLogs(THREE_LOGS, faults);
+    const ungroupedLogs = THREE_LOGS.map(log => ({ ...log, sizeBytes: MAX_GROUPED_LOG_BYTES + 1 }));
+    const app = await launchAppWithDeviceLogs(ungroupedLogs, faults);
 
     await app.downloadAll();
 

@@ -23,15 +23,10 @@ const skipStoredLogs =
   (dispatch, getState) => {
     const logFilesByName = selectLogFilesByName(getState(), deviceId);
     const outcomes = selectLogDownloadRun(getState(), deviceId)?.outcomes ?? {};
-    const duplicateKeys = logs
+    const duplicates = logs
       .filter(log => log.recordedAt !== null && isLogStored(logFilesByName, log))
-      .map(getLogKey)
-      .filter(logKey => !outcomes[logKey]);
-    dispatch(
-      logDownloadsSettled(
-        Object.fromEntries(duplicateKeys.map(logKey => [logKey, { status: 'duplicate' }])),
-      ),
-    );
+      .filter(log => !outcomes[getLogKey(log)]);
+    dispatch(logDownloadsSettled(duplicates.map(log => ({ log, status: 'duplicate' }))));
   };
 
 const completeRun =

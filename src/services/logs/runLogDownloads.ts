@@ -1,98 +1,55 @@
-import { getErrorCode } from '../../lib/AppError';
 import { getLogKey } from '../../lib/logIdentity';
-import { logDownloadsSettled, type LogDownloadOutcome } from '../../redux/logDownloadsSlice';
-import { selectLogFilesByName } from '../../redux/logSelectors';
+import type { RootState } from '../../redux/store';
 import type { Device } from '../../types/devices';
-import type { RemoteLog } from '../../types/logs';
 import type { AppThunk } from '../appDependencies';
 import { confirmDeviceIdentity } from '../connection/probeDevice';
-import { storeDownloadedLog, type DownloadedLog } from './storeDownloadedLog';
-import { transferLog } from './transferLog';
+import { storeDownloadedLogs } from './storeDownloadedLogs';
+import { confirmLogGroup, transferLogGroup, type LogCursor } from './transferLogGroup';
 
-const settleLog = (log: RemoteLog, outcome: LogDownloadOutcome) =>
-  logDownloadsSettled({ [getLogKey(log)]: outcome });
-
-const failLog = (log: RemoteLog, error: unknown) =>
-  settleLog(log, { status: 'failed', errorCode: getErrorCode(error) });
-
-/**
- * Downloads `log` and confirms that `device` sent it. Resolves to null if only this file failed,
- * and rejects if the device is gone or another one answers.
- */
-const transferFromDevice =
-  (device: Device, log: RemoteLog, signal: AbortSignal): AppThunk<Promise<DownloadedLog | null>> =>
-  async (dispatch, _getState, { fileStorage }) => {
-    let download: DownloadedLog;
-    try {
-      download = await dispatch(transferLog(log, signal));
-    } catch (error) {
-      if (!signal.aborted) {
-        await dispatch(confirmDeviceIdentity(device));
-        dispatch(failLog(log, error));
-      }
-      return null;
-    }
-    try {
-      await dispatch(confirmDeviceIdentity(device));
-      return download;
-    } catch (error) {
-      await fileStorage.discardFile(download.temporaryPath);
-      throw error;
-    }
-  };
-
-const storeAndSettle =
-  (device: Device, download: DownloadedLog, usedNames: Set<string>): AppThunk =>
-  async (dispatch, _getState, { fileStorage }) => {
-    try {
-      const status = await dispatch(storeDownloadedLog(device.id, download, usedNames));
-      dispatch(settleLog(download.log, { status }));
-    } catch (error) {
-      await fileStorage.discardFile(download.temporaryPath);
-      dispatch(failLog(download.log, error));
-    }
-  };
-
-/**
- * Works through the current run, including logs added meanwhile. Rejects if the device is lost.
- *
- * Consecutive logs share a queue entry, so the identity check after one log is also the check
- * before the next. Each log is stored while the next one transfers.
- */
-export const runLogDownloads =
-  (device: Device, signal: AbortSignal): AppThunk =>
-  async (dispatch, getState, { deviceQueue }) => {
-    // Only a run adds logs, and there is one run at a time.
-    const usedNames = new Set(selectLogFilesByName(getState(), device.id).keys());
-    let logIndex = 0;
-    let pendingStore = Promise.resolve();
-
-    const getNextLog = () => {
-      const run = getState().logDownloads.run;
+/** Follows the current run, including logs added meanwhile, until `signal` is aborted. */
+function createLogCursor(getState: () => RootState, signal: AbortSignal): LogCursor {
+  let logIndex = 0;
+  return {
+    peekLog() {
+      const { run } = getState().logDownloads;
       let log = run?.logs[logIndex];
       while (log && run?.outcomes[getLogKey(log)]) {
         logIndex += 1;
         log = run.logs[logIndex];
       }
       return signal.aborted ? undefined : log;
-    };
+    },
+    skipLog() {
+      logIndex += 1;
+    },
+  };
+}
+
+/**
+ * Works through the current run. Rejects if the device is lost.
+ *
+ * Consecutive groups share a queue entry, so the identity check after one group is also the check
+ * before the next. Each group is stored while the next one transfers.
+ */
+export const runLogDownloads =
+  (device: Device, signal: AbortSignal): AppThunk =>
+  async (dispatch, getState, { deviceQueue }) => {
+    const cursor = createLogCursor(getState, signal);
+    let pendingStore = Promise.resolve();
 
     const transferUntilQueueIsNeeded = async () => {
+      let checkTimeMs = performance.now();
       await dispatch(confirmDeviceIdentity(device));
-      for (let log = getNextLog(); log; log = getNextLog()) {
-        logIndex += 1;
-        const download = await dispatch(transferFromDevice(device, log, signal));
+      do {
+        const group = await dispatch(transferLogGroup(cursor, checkTimeMs, signal));
+        checkTimeMs = performance.now();
+        await dispatch(confirmLogGroup(device, group));
         await pendingStore;
-        if (download) {
-          pendingStore = dispatch(storeAndSettle(device, download, usedNames));
-        }
-        if (deviceQueue.hasWaitingEntries()) {
-          return;
-        }
-      }
+        pendingStore = dispatch(storeDownloadedLogs(device.id, group.downloads));
+      } while (cursor.peekLog() && !deviceQueue.hasWaitingEntries());
     };
 
-    while (getNextLog()) {
+    while (cursor.peekLog()) {
       try {
         await deviceQueue.runEntry(transferUntilQueueIsNeeded);
       } finally {

@@ -1,11 +1,16 @@
 import { TRANSFER_IDLE_TIMEOUT_MS } from '../../constants/timeouts';
 import { getLogKey } from '../../lib/logIdentity';
 import { logDownloadProgressed } from '../../redux/logDownloadsSlice';
+import type { DownloadResult } from '../../types/apiClients';
 import type { RemoteLog } from '../../types/logs';
 import type { AppThunk } from '../appDependencies';
 import { recordReceivedBytes } from '../connection/probeDevice';
 import { createProgressReporter } from '../runtime/progressReporter';
-import type { DownloadedLog } from './storeDownloadedLog';
+
+export interface DownloadedLog extends DownloadResult {
+  log: RemoteLog;
+  temporaryPath: string;
+}
 
 /** Downloads one log to a temporary file. The caller holds the device queue. */
 export const transferLog =
