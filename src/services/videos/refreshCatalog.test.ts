@@ -170,6 +170,17 @@ describe('refreshCatalog', () => {
     expect(getVideoIds(store)).toEqual(['2', '1']);
   });
 
+  it('shows the fetched catalog before it is stored', async () => {
+    const { phone, store, world } = await launchWithCachedCatalog();
+    world.vendor.videos = createVideos(2);
+    phone.operations.latencyMs = 5_000;
+
+    void store.dispatch(refreshCatalog());
+    await advanceTime(1_000);
+
+    expect(getVideoIds(store)).toEqual(['2', '1']);
+  });
+
   it('replaces a request that is not responding', async () => {
     const { store, world } = await launchWithCachedCatalog();
     world.applyPatch({ catalogFault: 'timeout' });

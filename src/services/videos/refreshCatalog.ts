@@ -8,7 +8,6 @@ import {
 import type { VideoListing } from '../../types/apiClients';
 import type { CatalogSnapshot } from '../../types/videos';
 import type { AppThunk } from '../appDependencies';
-import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
 import { runVendorRequest } from '../runtime/runVendorRequest';
 import { storeCatalog } from './storeCatalog';
 
@@ -46,11 +45,10 @@ export const refreshCatalog =
     await tasks.runOnce(TASK_NAME, async signal => {
       dispatch(catalogRefreshStarted());
       try {
-        await dispatch(waitUntilLaunched());
         const catalog = createSnapshot(await dispatch(fetchCatalog(signal)));
+        dispatch(catalogRefreshSucceeded(catalog));
         // A full disk must not hide the videos, and the next refresh stores them again.
         await Promise.allSettled([dispatch(storeCatalog(catalog))]);
-        dispatch(catalogRefreshSucceeded(catalog));
       } catch (error) {
         if (!signal.aborted) {
           dispatch(catalogRefreshFailed(getErrorCode(error)));

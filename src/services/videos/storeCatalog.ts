@@ -2,6 +2,7 @@ import { selectStoredCatalog } from '../../redux/videoSelectors';
 import type { CatalogSnapshot } from '../../types/videos';
 import type { AppThunk } from '../appDependencies';
 import { commitRecordChanges } from '../commitRecordChanges';
+import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
 
 /**
  * Writes the videos as a new revision, switches to it, and then removes the other revisions.
@@ -9,8 +10,9 @@ import { commitRecordChanges } from '../commitRecordChanges';
  */
 export const storeCatalog =
   ({ videos, unreadableCount, cachedAt }: CatalogSnapshot): AppThunk =>
-  (dispatch, _getState, { platformModules }) =>
-    dispatch(
+  async (dispatch, _getState, { platformModules }) => {
+    await dispatch(waitUntilLaunched());
+    await dispatch(
       commitRecordChanges(state => {
         const isUnchanged =
           JSON.stringify(selectStoredCatalog(state)?.videos) === JSON.stringify(videos);
@@ -35,3 +37,4 @@ export const storeCatalog =
         };
       }),
     );
+  };
