@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { DEVICE_FAMILIES } from '../constants/deviceFamilies';
+import { timestampSchema } from './timestamp';
 
 /** What a probe reports. `model` is lowercase, and may be one that this app does not support. */
 export interface DeviceIdentity {
@@ -14,8 +15,8 @@ const deviceSchema = z.object({
   serial: z.string(),
   firmwareVersion: z.string(),
   nickname: z.string().nullable(),
-  lastConnectedAt: z.string().datetime().nullable(),
-  createdAt: z.string().datetime(),
+  lastConnectedAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
 });
 
 export type Device = z.infer<typeof deviceSchema>;

@@ -1,6 +1,7 @@
 import { validate } from 'compare-versions';
 import { z } from 'zod/v3';
 import { DEVICE_FAMILIES, type DeviceFamily } from '../constants/deviceFamilies';
+import { timestampSchema } from './timestamp';
 
 /** A package as the vendor's manifest lists it. */
 export interface ManifestPackage {
@@ -31,13 +32,13 @@ const firmwarePackageSchema = z.object({
   url: z.string(),
   localPath: z.string().nullable(),
   validated: z.boolean(),
-  downloadedAt: z.string().datetime().nullable(),
+  downloadedAt: timestampSchema.nullable(),
 });
 
 /** The last manifest that was read. A package that it does not list is never offered or sent. */
 const firmwareManifestSchema = z.object({
   id: z.literal(MANIFEST_ID),
-  checkedAt: z.string().datetime(),
+  checkedAt: timestampSchema,
   packageIds: z.array(z.string()),
 });
 
@@ -81,7 +82,7 @@ const unverifiedInstallSchema = z.object({
   fromVersion: z.string(),
   targetVersion: versionSchema,
   sha256: z.string(),
-  startedAt: z.string().datetime(),
+  startedAt: timestampSchema,
   finding: installFindingSchema,
   /** Saved in one transaction with the result that ends the warning. The removal comes later. */
   isCleared: z.boolean(),
@@ -91,7 +92,7 @@ const unverifiedInstallSchema = z.object({
 const installHistoryEntrySchema = z.object({
   id: z.string(),
   deviceId: z.string(),
-  createdAt: z.string().datetime(),
+  createdAt: timestampSchema,
   fromVersion: z.string().nullable(),
   toVersion: z.string().nullable(),
   sha256: z.string().nullable(),

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { timestampSchema } from './timestamp';
 
 /** A log as the device lists it. */
 export interface RemoteLog {
@@ -20,10 +21,10 @@ const logFileSchema = z.object({
   remoteName: z.string(),
   logType: z.string(),
   sizeBytes: z.number(),
-  recordedAt: z.string().datetime().nullable(),
+  recordedAt: timestampSchema.nullable(),
   /** Relative to the documents directory, whose absolute path changes on iOS. */
   localPath: z.string(),
-  downloadedAt: z.string().datetime(),
+  downloadedAt: timestampSchema,
   uploadState: z.enum(['none', 'queued', 'uploading', 'uploaded', 'failed']),
   uploadRef: z.string().nullable(),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { timestampSchema } from './timestamp';
 
 const uploadBatchSchema = z.object({
   id: z.string(),
@@ -6,7 +7,7 @@ const uploadBatchSchema = z.object({
   fileIds: z.array(z.string()),
   note: z.string(),
   contact: z.string().nullable(),
-  createdAt: z.string().datetime(),
+  createdAt: timestampSchema,
   state: z.enum(['queued', 'sending', 'done', 'partial', 'failed']),
   /** How often the user submitted the batch: once, plus each resend. */
   attempts: z.number(),
@@ -23,7 +24,7 @@ const uploadResultSchema = z.object({
   batchId: z.string(),
   fileName: z.string(),
   sizeBytes: z.number(),
-  settledAt: z.string().datetime(),
+  settledAt: timestampSchema,
   /** Null if the file was uploaded. */
   failureCause: z
     .enum(['refused', 'serverError', 'timeout', 'invalidResponse', 'fileMissing', 'unexpected'])

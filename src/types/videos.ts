@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { DEVICE_FAMILIES } from '../constants/deviceFamilies';
+import { timestampSchema } from './timestamp';
 
 export const VIDEO_CATEGORIES = ['installation', 'operation'] as const;
 
@@ -38,7 +39,7 @@ const videoCacheSchema = z.object({
   id: z.literal('current'),
   revision: z.string(),
   unreadableCount: z.number(),
-  cachedAt: z.string().datetime(),
+  cachedAt: timestampSchema,
 });
 
 /** Records are written in this order, so `videoCache` never names an incomplete revision. */
