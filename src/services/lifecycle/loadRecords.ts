@@ -4,6 +4,7 @@ import type { StorageKeysByType } from '../../storage/recordStorage';
 import { RECORD_TYPES, type RecordType } from '../../types/records';
 import type { AppThunk } from '../appDependencies';
 import { recoverInterruptedUpdates } from '../firmware/firmwareLifecycle';
+import { waitForDuration } from '../runtime/timeouts';
 import { recoverInterruptedUploads } from '../uploads/uploadLifecycle';
 import { deleteOrphanedFiles } from './deleteOrphanedFiles';
 
@@ -29,6 +30,8 @@ export const loadRecords =
       await dispatch(loadRecordTypes(INITIAL_TYPES, keysByType));
       dispatch(launchStatusChanged('loadingLogs'));
       onInitialRecordsLoaded();
+      // Lets Home render before the first read of the logs is prepared.
+      await waitForDuration(0);
       await dispatch(loadRecordTypes(DEFERRED_TYPES, keysByType));
       await fileStorage.createDirectories();
     } catch {
