@@ -2,7 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { compareLogFiles } from '../lib/logIdentity';
 import type { LogFile } from '../types/logs';
 import type { RootStackParamList } from '../types/navigation';
-import { selectLogFiles } from './logSelectors';
 import type { RootState } from './store';
 
 type DraftSource = RootStackParamList['SendToSupport'];
@@ -12,15 +11,14 @@ const PROBLEM_REPORT_LOG_COUNT = 4;
 
 /** The logs that Send to Support starts with, newest first. */
 export const selectDraftLogFiles = createSelector(
-  [selectLogFiles, (_state: RootState, source: DraftSource) => source],
+  [(state: RootState) => state.records.logFile, (_state: RootState, source: DraftSource) => source],
   (logFiles, source): LogFile[] => {
     if ('problemDeviceId' in source) {
-      return logFiles
+      return Object.values(logFiles)
         .filter(logFile => logFile.deviceId === source.problemDeviceId)
         .sort(compareLogFiles)
         .slice(0, PROBLEM_REPORT_LOG_COUNT);
     }
-    const selectedIds = new Set(source.logFileIds);
-    return logFiles.filter(logFile => selectedIds.has(logFile.id)).sort(compareLogFiles);
+    return source.logFileIds.flatMap(id => logFiles[id] ?? []).sort(compareLogFiles);
   },
 );

@@ -22,7 +22,11 @@ export const SelectionBar = ({ logFiles, selection, onDelete }: SelectionBarProp
   const { t } = useTranslation();
   const navigation = useNavigation();
   const logFilesById = useMemo(() => new Map(logFiles.map(log => [log.id, log])), [logFiles]);
-  const selectedLogs = [...useSelectedKeys(selection)].flatMap(id => logFilesById.get(id) ?? []);
+  const selectedIds = useSelectedKeys(selection);
+  const selectedLogs = useMemo(
+    () => [...selectedIds].flatMap(id => logFilesById.get(id) ?? []),
+    [logFilesById, selectedIds],
+  );
   const logFileIds = selectedLogs.map(log => log.id);
   const count = selectedLogs.length;
   const sendLabelKey = useLayoutClass().isCompact ? 'localLogs.sendShort' : 'localLogs.send';
