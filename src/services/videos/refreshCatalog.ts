@@ -46,9 +46,10 @@ export const refreshCatalog =
       dispatch(catalogRefreshStarted());
       try {
         const catalog = createSnapshot(await dispatch(fetchCatalog(signal)));
-        dispatch(catalogRefreshSucceeded(catalog));
-        // A full disk must not hide the videos, and the next refresh stores them again.
+        // Storing comes first, so that a list that was shown is there offline. A full disk must
+        // not hide the videos, and the next refresh stores them again.
         await Promise.allSettled([dispatch(storeCatalog(catalog))]);
+        dispatch(catalogRefreshSucceeded(catalog));
       } catch (error) {
         if (!signal.aborted) {
           dispatch(catalogRefreshFailed(getErrorCode(error)));
