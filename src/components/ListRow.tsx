@@ -19,6 +19,8 @@ interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** A badge or a value. It moves under the text when the layout is compact. */
   accessory?: ReactNode;
+  /** Beside the title, the accessory leaves a long subtitle the full width. */
+  accessoryPosition?: 'besideRow' | 'besideTitle';
   /** In place of the chevron of a pressable row. Null shows nothing. */
   trailing?: ReactNode;
   /** Under the subtitle, such as a progress bar. */
@@ -35,28 +37,39 @@ export const ListRow = ({
   tone,
   leading,
   accessory,
+  accessoryPosition = 'besideRow',
   trailing,
   children,
   onPress,
   isDisabled,
   ...touchableProps
 }: ListRowProps) => {
-  const { isCompact } = useLayoutClass();
+  const position = useLayoutClass().isCompact ? 'belowText' : accessoryPosition;
+  const titleText = <Text variant="rowTitle">{title}</Text>;
   const chevron = onPress && <Icon name="chevron-forward" color="textMuted" size={20} />;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <Text variant="rowTitle">{title}</Text>
+        {position === 'besideTitle' ? (
+          <View style={styles.titleLine}>
+            <View style={styles.text}>{titleText}</View>
+            {accessory}
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
         ) : null}
         {children}
-        {isCompact && accessory ? <View style={styles.stackedAccessory}>{accessory}</View> : null}
+        {position === 'belowText' && accessory ? (
+          <View style={styles.stackedAccessory}>{accessory}</View>
+        ) : null}
       </View>
-      {!isCompact && accessory}
+      {position === 'besideRow' && accessory}
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -72,5 +85,6 @@ export const ListRow = ({
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1 },
+  titleLine: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, minHeight: 24 },
   stackedAccessory: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

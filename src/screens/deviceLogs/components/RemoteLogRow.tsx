@@ -88,6 +88,7 @@ export const RemoteLogRow = memo(({ deviceId, log, selection }: RemoteLogRowProp
           <Badge {...STATUS_BADGES[status]} label={t(`deviceLogs.row.${status}`)} />
         )
       }
+      accessoryPosition="besideTitle"
       trailing={null}
       onPress={isWaiting ? undefined : () => selection.toggleKey(logKey)}
     >

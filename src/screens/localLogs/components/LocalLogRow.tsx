@@ -51,6 +51,7 @@ export const LocalLogRow = memo((props: SelectionModeProps & { logFile: ListedLo
         preventLineBreaks(date),
       )}
       accessory={uploadState && <UploadBadge uploadState={uploadState} />}
+      accessoryPosition="besideTitle"
       trailing={null}
       onPress={isSelecting ? selectLog : openLog}
       onLongPress={selectLog}
