@@ -13,7 +13,7 @@ export const TextField = ({ label, style, onFocus, onBlur, ...props }: TextField
   const [isFocused, setIsFocused] = useState(false);
   const themedStyle = {
     backgroundColor: colors.card,
-    borderColor: isFocused ? colors.accent : colors.border,
+    borderColor: isFocused ? colors.accent : colors.fieldBorder,
     color: colors.text,
   };
   return (

@@ -5,6 +5,8 @@ export const lightColors = {
   background: '#F3F5FA',
   card: '#FFFFFF',
   border: '#E2E8F0',
+  /** Has a contrast of 3 to `card`, since only the outline shows a text field. */
+  fieldBorder: '#8592A8',
   text: '#0F172A',
   textMuted: '#566277',
   primary: '#152D5E',
@@ -25,6 +27,7 @@ export const darkColors: ThemeColors = {
   background: '#0B1320',
   card: '#1A2438',
   border: '#2E3B52',
+  fieldBorder: '#66758F',
   text: '#F8FAFC',
   textMuted: '#A3B1C6',
   primary: '#2563EB',
