@@ -70,6 +70,17 @@ test.describe('with the annunciator', () => {
     expect(await listStoredFiles(page)).toEqual([]);
   });
 
+  test('a failed download scrolls to its cause', async ({ page, openApp, simulator }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await simulator.updateState({ packageFault: 'badHash', transferRateBitsPerSecond: 1_000_000 });
+    await startDownload(page, openApp, MODEL);
+    await getButton(page, 'Check again').scrollIntoViewIfNeeded();
+
+    await simulator.updateState({ transferRateBitsPerSecond: null });
+
+    await expect(page.getByText('Validation failed')).toBeInViewport();
+  });
+
   test('acceptance check 10: 30 s of silence ends in done', async ({
     page,
     openApp,

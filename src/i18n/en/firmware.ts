@@ -74,6 +74,7 @@ export const firmware = {
     offlineMessage: 'Download on a network with internet, then return to the device’s Wi-Fi.',
     storageMessage: 'The download needs {{size}} of free space on this phone.',
     laterStepMissing: 'A later step is not downloaded yet',
+    laterStepMessage: 'Download it too, so that the whole update installs without internet.',
     rest: 'Download',
   },
   install: {
@@ -89,7 +90,8 @@ export const firmware = {
     sent: 'sent',
     answeringTitle: 'Waiting for the new version',
     silentTitle: 'The device is restarting',
-    waitMessage: 'Its Wi-Fi drops for a moment. If your phone joins another network, switch back.',
+    waitMessage:
+      'The device’s Wi-Fi drops briefly. If your phone joins another network, switch back.',
     atMost: 'at most',
     timeLeft: 'At most {{time}} left',
     keepPowerOn: 'Keep aircraft power on',

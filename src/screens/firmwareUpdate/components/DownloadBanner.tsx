@@ -51,10 +51,15 @@ export const DownloadBanner = ({ deviceId, plan }: { deviceId: string; plan: Upd
   if (!isStoredPackage(plan.nextPackage)) {
     return failureProps && <Banner {...failureProps} />;
   }
+  const laterStepProps: BannerProps = {
+    tone: 'warning',
+    title: t('firmware.download.laterStepMissing'),
+    message: t('firmware.download.laterStepMessage'),
+  };
   // The action bar offers the stored step, so the download of the others is offered here.
   return (
     <Banner
-      {...(failureProps ?? { tone: 'warning', title: t('firmware.download.laterStepMissing') })}
+      {...(failureProps ?? laterStepProps)}
       action={{
         label: t(failure ? 'common.retry' : 'firmware.download.rest'),
         onPress: () => dispatch(downloadPackages(deviceId)),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useRedux';
+import { describeSizeProgress } from '../../../i18n/descriptions';
 import { sumSizeBytes } from '../../../lib/collections';
 import { formatSize } from '../../../lib/formatting';
 import { selectDeviceConnectionStatus } from '../../../redux/deviceSelectors';
@@ -28,10 +29,16 @@ export const PlanStages = ({ device, plan }: { device: Device; plan: UpdatePlan 
     useAppSelector(state => selectDownloadFailure(state, device.id)) !== null;
   const isValidated = currentStage === 'join' || currentStage === 'confirm';
   const position = { currentStage, hasFailed: hasDownloadFailed && !isValidated };
+  const totalBytes = sumSizeBytes(plan.packages);
+  const missingBytes = sumSizeBytes(plan.missingPackages);
+  const downloadDetail =
+    isValidated && missingBytes > 0
+      ? describeSizeProgress(totalBytes - missingBytes, totalBytes)
+      : formatSize(totalBytes);
 
   return (
     <StageCard>
-      <StageRow {...position} stage="download" detail={formatSize(sumSizeBytes(plan.packages))} />
+      <StageRow {...position} stage="download" detail={downloadDetail} />
       <StageRow
         {...position}
         stage="validate"

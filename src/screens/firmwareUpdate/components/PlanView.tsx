@@ -20,6 +20,7 @@ export const PlanView = ({ device, plan }: { device: Device; plan: UpdatePlan })
   const hasDownload = useAppSelector(state => selectPackageDownload(state, device.family) !== null);
   const isIncomplete = plan.missingPackages.length > 0;
   const isDownloading = hasDownload && isIncomplete;
+  const needsDownload = isIncomplete && !isDownloading;
   const canInstall = isStoredPackage(plan.nextPackage) && !isDownloading;
   const laterPackages = plan.packages.slice(1);
 
@@ -35,8 +36,8 @@ export const PlanView = ({ device, plan }: { device: Device; plan: UpdatePlan })
   };
 
   return (
-    <UpdateLayout device={device} actions={renderActions()}>
-      {isIncomplete && !isDownloading && <DownloadBanner deviceId={device.id} plan={plan} />}
+    <UpdateLayout device={device} actions={renderActions()} needsAttention={needsDownload}>
+      {needsDownload && <DownloadBanner deviceId={device.id} plan={plan} />}
       {canInstall && <ConnectionBanner device={device} />}
       <PathHero device={device} plan={plan} />
       <ReleaseNotes firmwarePackage={plan.nextPackage} />
