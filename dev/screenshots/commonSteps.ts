@@ -4,9 +4,10 @@ import type { AppDriver } from './scenario';
 
 export async function restartWithRecords(app: AppDriver, records: RecordLists): Promise<void> {
   await app.page.waitForFunction(() => 'appDependencies' in window);
+  // Playwright passes one string much faster than thousands of objects.
   await app.page.evaluate(
-    recordLists => window.appDependencies.recordStorage.saveRecords(recordLists),
-    records,
+    json => window.appDependencies.recordStorage.saveRecords(JSON.parse(json)),
+    JSON.stringify(records),
   );
   await app.page.reload();
 }
@@ -22,6 +23,11 @@ export async function downloadRadarLogs(app: AppDriver): Promise<void> {
   await openRadarHub(app);
   await app.tapButton(/^Download \d+ new/);
   await app.tapButton('View logs');
+}
+
+export async function openFirmwareUpdate(app: AppDriver): Promise<void> {
+  await openRadarHub(app);
+  await app.tapButton(/^Firmware Update/);
 }
 
 export async function startInstall(app: AppDriver, buttonName: string): Promise<void> {

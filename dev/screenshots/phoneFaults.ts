@@ -12,6 +12,14 @@ export function failRecordWrites(page: Page): Promise<void> {
   });
 }
 
+/** The record stays unreadable across reloads. */
+export function corruptRecord(page: Page, storageKey: string): Promise<void> {
+  return page.evaluate(
+    key => window.appDependencies.platformModules.keyValueStorage.setMany({ [key]: '{' }),
+    storageKey,
+  );
+}
+
 export function failFileReads(page: Page, mode: FaultMode): Promise<void> {
   return page.evaluate(isPending => {
     const { fileSystem } = window.appDependencies.platformModules;

@@ -35,6 +35,9 @@ export const connectScenarios: Scenario[] = [
       await app.captureMainState('steps', 'Open Wi-Fi settings');
       await app.tapButton('Check connection');
       await app.captureState('mobile-data', 'Your phone is on mobile data');
+      await app.patchWorld({ isMobileDataOn: false });
+      await app.tapButton('Retry');
+      await app.captureState('no-network', 'Your phone is not on Wi-Fi');
     },
   },
   {

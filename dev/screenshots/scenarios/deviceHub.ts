@@ -21,6 +21,22 @@ export const deviceHubScenarios: Scenario[] = [
       await app.captureState('downloaded', 'logs saved');
       await app.tapButton('Dismiss');
       await app.captureState('no-new-logs', 'No new logs');
+      await app.tapButton('Device options');
+      await app.tapButton(/^Forget device/);
+      await app.captureState('forget-with-logs', 'logs on this phone and its update history');
+    },
+  },
+  {
+    name: 'device-hub-lost',
+    simulatorPatch: { network: 'radar400', transferRateBitsPerSecond: 4_000_000 },
+    async run(app) {
+      await openRadarHub(app);
+      await app.tapButton(/^Download \d+ new/);
+      await app.waitForText(/Downloading [2-9] of/);
+      await app.patchWorld({ network: 'none' });
+      await app.captureMainState('download', 'Lost the connection to the device');
+      await app.patchWorld({ network: 'radar400' });
+      await app.captureState('reconnected', 'Retry');
     },
   },
   {

@@ -1,3 +1,5 @@
+import { MAX_LISTED_LOG_COUNT } from '../../../src/constants/limits';
+import { createLog } from '../../simulator/sampleLogs';
 import { openRadarHub } from '../commonSteps';
 import type { AppDriver, Scenario } from '../scenario';
 import type { SimulatorPatch } from '../../simulator/simulatorControl';
@@ -23,7 +25,14 @@ export const deviceLogsScenarios: Scenario[] = [
       await app.tapButton(/^Logs/);
       await app.captureState('failed', 'The request was refused');
 
-      await app.patchWorld({ listingFault: 'none', devices: { radar400: { logSet: 'none' } } });
+      app.world.devices.radar400.logs = Array(MAX_LISTED_LOG_COUNT + 1).fill(
+        createLog({ name: 'flight.log' }),
+      );
+      await app.patchWorld({ listingFault: 'none' });
+      await app.tapButton('Retry');
+      await app.captureState('too-many', 'The device lists more than');
+
+      await app.patchWorld({ devices: { radar400: { logSet: 'none' } } });
       await app.tapButton('Retry');
       await app.captureState('empty', 'No logs on this device');
 

@@ -1,12 +1,8 @@
-import { openRadarHub, startInstall } from '../commonSteps';
+import { createPackage } from '../../../test/fakes/samplePackages';
+import { openFirmwareUpdate, openRadarHub, startInstall } from '../commonSteps';
 import { failFileReads } from '../phoneFaults';
 import { HISTORY_ENTRIES } from '../sampleRecords';
-import type { AppDriver, Scenario } from '../scenario';
-
-async function openFirmwareUpdate(app: AppDriver): Promise<void> {
-  await openRadarHub(app);
-  await app.tapButton(/^Firmware Update/);
-}
+import type { Scenario } from '../scenario';
 
 export const firmwareScenarios: Scenario[] = [
   {
@@ -89,6 +85,15 @@ export const firmwareScenarios: Scenario[] = [
     },
   },
   {
+    name: 'firmware-announcer',
+    async run(app) {
+      await app.tapButton('Connect Announcer 1000');
+      await app.tapButton('Check connection');
+      await app.tapButton(/^Firmware Update/);
+      await app.captureMainState('single-step', 'Update to 3.2.0');
+    },
+  },
+  {
     name: 'firmware-restart',
     simulatorPatch: { network: 'radar400', installBehavior: 'neverReturns' },
     async run(app) {
@@ -101,28 +106,42 @@ export const firmwareScenarios: Scenario[] = [
       await app.captureState('leave', 'Leave during the update?');
       await app.tapButton('Leave');
       await app.captureState('hub', 'Unavailable during the update');
+      await app.tapButton('Back');
+      await app.tapButton('Connect Announcer 1000');
+      await app.tapButton('Check connection');
+      await app.captureState('connect', 'Wait for it to finish');
     },
   },
   {
-    name: 'firmware-do-not-fly',
-    simulatorPatch: { network: 'radar400', installBehavior: 'refused' },
+    name: 'firmware-stored-packages',
+    simulatorPatch: { network: 'radar400' },
     async run(app) {
       await openFirmwareUpdate(app);
       await app.tapButton(/^Download update/);
-      await startInstall(app, 'Install 1.2.21');
-      await app.captureMainState('update', 'Do not fly');
-      await app.tapButton('Contact support');
-      await app.captureState('contact-support', 'Details for support');
-      await app.tapButton('Close');
-      await app.tapButton(/^Cleared by support/);
-      await app.captureMainState('clearance', 'Has support cleared this device?');
-      await app.tapButton('Cancel');
+      await app.waitForText('Install 1.2.21');
+      const { vendor } = app.world;
+      const replacement = { family: 'radar400', version: '1.2.3', notes: '' } as const;
+      vendor.packages = [
+        ...vendor.packages.filter(({ version }) => version !== replacement.version),
+        createPackage({ ...replacement, fromVersions: ['1.2.21'] }),
+      ];
+      await app.tapButton('Check again');
+      await app.captureState('later-step-missing', 'A later step is not downloaded yet');
 
-      await app.tapButton('Back');
-      await app.captureState('hub', 'Last checked');
-      await app.tapButton('Device options');
-      await app.tapButton(/^Forget device/);
-      await app.captureState('forget-refused', 'cannot be forgotten yet');
+      await app.patchWorld({ packageFault: 'truncated' });
+      await app.tapButton('Download');
+      await app.captureState('later-step-failed', 'Download failed');
+      await app.patchWorld({ isMobileDataOn: false });
+      await app.tapButton('Check again');
+      await app.captureState('saved-check', 'This is the update from the last check');
+
+      await app.patchWorld({ devices: { radar400: { firmwareVersion: '1.2.3' } } });
+      await app.page.reload();
+      await app.tapTab('Settings');
+      await app.tapButton(/^Remove unneeded packages/);
+      await app.captureState('remove', 'Packages that a saved device needs');
+      await app.tapButton('Remove');
+      await app.captureState('removed', 'freed');
     },
   },
   {

@@ -1,4 +1,5 @@
 import { restartWithRecords } from '../commonSteps';
+import { corruptRecord } from '../phoneFaults';
 import {
   FLEET_DEVICES,
   HISTORY_ENTRIES,
@@ -25,9 +26,7 @@ export const homeScenarios: Scenario[] = [
       await app.captureMainState('long-name-hub', 'A different device is connected');
 
       await app.patchWorld({ network: 'home' });
-      await app.page.evaluate(() =>
-        window.appDependencies.platformModules.keyValueStorage.setMany({ 'device:corrupt': '{' }),
-      );
+      await corruptRecord(app.page, 'device:corrupt');
       await restartWithRecords(app, {
         unverifiedInstall: [UNVERIFIED_INSTALL],
         installHistoryEntry: HISTORY_ENTRIES,

@@ -1,6 +1,7 @@
 import { connectScenarios } from './connect';
 import { deviceHubScenarios } from './deviceHub';
 import { deviceLogsScenarios } from './deviceLogs';
+import { doNotFlyScenarios } from './doNotFly';
 import { firmwareScenarios } from './firmware';
 import { homeScenarios } from './home';
 import { launchScenarios } from './launch';
@@ -20,6 +21,7 @@ export const SCENARIOS = [
   ...localLogsScenarios,
   ...supportScenarios,
   ...firmwareScenarios,
+  ...doNotFlyScenarios,
   ...videosScenarios,
   ...settingsScenarios,
 ];

@@ -1,4 +1,5 @@
-import { downloadRadarLogs, openRadarHub } from '../commonSteps';
+import { MAX_BATCH_FILE_COUNT } from '../../../src/services/uploads/sendToSupport';
+import { downloadRadarLogs, openRadarHub, restartWithRecords } from '../commonSteps';
 import { failRecordWrites } from '../phoneFaults';
 import { createLogRecords, RADAR_DEVICE } from '../sampleRecords';
 import type { AppDriver, Scenario } from '../scenario';
@@ -41,6 +42,20 @@ export const supportScenarios: Scenario[] = [
     },
   },
   {
+    name: 'support-limit',
+    simulatorPatch: { network: 'home' },
+    async run(app) {
+      const logFile = createLogRecords(RADAR_DEVICE, MAX_BATCH_FILE_COUNT + 1);
+      await restartWithRecords(app, { logFile });
+      await app.tapTab('Logs');
+      await app.captureState('unknown-device', 'Unknown device');
+      await app.tapButton('Select');
+      await app.tapButton('Select all');
+      await app.tapButton(/^Send [\d,]+ to support/);
+      await app.captureState('too-many-files', 'Send at most');
+    },
+  },
+  {
     name: 'support-batch',
     simulatorPatch: { network: 'radar400', isMobileDataOn: false },
     async run(app) {
@@ -72,6 +87,21 @@ export const supportScenarios: Scenario[] = [
       await app.captureState('retry-countdown', 'Trying again in');
       await app.patchWorld({ uploadFault: 'none' });
       await app.captureMainState('done', 'Quote this code');
+    },
+  },
+  {
+    name: 'support-queued-logs',
+    simulatorPatch: { network: 'radar400', isMobileDataOn: false },
+    async run(app) {
+      await downloadRadarLogs(app);
+      await openForm(app, [/flight_0214/, /flight_0213/]);
+      await app.tapButton('Send');
+      await app.tapButton('Done');
+      await openForm(app, [/radar_0214/, /flight_0214/, /flight_0213/]);
+      await app.captureState('form', 'Already queued');
+      await app.tapButton('Back');
+      await app.tapButton('Delete');
+      await app.captureState('delete', 'will not be sent');
     },
   },
   {

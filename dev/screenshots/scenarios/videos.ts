@@ -1,3 +1,4 @@
+import { MAX_VIDEO_COUNT } from '../../../src/constants/limits';
 import type { Scenario } from '../scenario';
 
 const LONG_TITLE =
@@ -20,15 +21,20 @@ export const videosScenarios: Scenario[] = [
 
       const { vendor } = app.world;
       vendor.videos = vendor.videos.slice(0, 1).flatMap(video =>
-        Array.from({ length: 500 }, (_value, index) => ({
+        Array.from({ length: MAX_VIDEO_COUNT + 1 }, (_value, index) => ({
           ...video,
           id: `part-${index}`,
           title: index % 2 === 0 ? LONG_TITLE : `Installation, part ${index}`,
           durationSec: 45 + index * 1_300,
         })),
       );
-      await app.patchWorld({ catalogFault: 'malformedEntries' });
+      await app.patchWorld({ catalogFault: 'none' });
       await app.tapButton('Refresh');
+      await app.captureState('too-many', 'more than the app can show');
+
+      vendor.videos = vendor.videos.slice(0, 500);
+      await app.patchWorld({ catalogFault: 'malformedEntries' });
+      await app.tapButton('Retry');
       await app.captureState('many-rows', LONG_TITLE);
       await app.tapRadio('Operation');
       await app.captureState('no-match', 'No videos match');
