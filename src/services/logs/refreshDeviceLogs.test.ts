@@ -33,3 +33,13 @@ it('finds the device unreachable without a periodic probe if it goes during the 
 
   expect(app.store.getState().connection.status).toBe('unreachable');
 });
+
+it('does not probe again after the serial check found the device unreachable', async () => {
+  const app = await launchAppWithDeviceLogs([LOG]);
+  app.world.applyPatch({ deviceFault: 'timeout' });
+
+  await advanceUntilSettled(app.store.dispatch(refreshDeviceLogs(app.device.id)));
+  await advanceTime(1_000);
+
+  expect(app.store.getState().connection.status).toBe('unreachable');
+});

@@ -47,7 +47,7 @@ export const refreshDeviceLogs =
         }
       } catch (error) {
         dispatch(deviceLogsChanged({ deviceId, isLoading: false, errorCode: getErrorCode(error) }));
-        if (isConnectionError(error)) {
+        if (isConnectionError(error) && getState().connection.status === 'connected') {
           // The periodic probes were skipped during the request, and would take 30 s to decide.
           void dispatch(checkConnection());
         }
