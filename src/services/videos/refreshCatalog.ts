@@ -8,6 +8,7 @@ import {
 import type { VideoListing } from '../../types/apiClients';
 import type { CatalogSnapshot } from '../../types/videos';
 import type { AppThunk } from '../appDependencies';
+import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
 import { runVendorRequest } from '../runtime/runVendorRequest';
 import { storeCatalog } from './storeCatalog';
 
@@ -45,6 +46,7 @@ export const refreshCatalog =
     await tasks.runOnce(TASK_NAME, async signal => {
       dispatch(catalogRefreshStarted());
       try {
+        await dispatch(waitUntilLaunched());
         const catalog = createSnapshot(await dispatch(fetchCatalog(signal)));
         // Storing comes first, so that a list that was shown is there offline. A full disk must
         // not hide the videos, and the next refresh stores them again.

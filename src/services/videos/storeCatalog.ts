@@ -2,7 +2,6 @@ import { selectStoredCatalog } from '../../redux/videoSelectors';
 import type { CatalogSnapshot } from '../../types/videos';
 import type { AppThunk } from '../appDependencies';
 import { commitRecordChanges } from '../commitRecordChanges';
-import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
 
 /**
  * Writes the videos as a new revision, switches to it, and then removes the other revisions.
@@ -10,9 +9,8 @@ import { waitUntilLaunched } from '../lifecycle/waitUntilLaunched';
  */
 export const storeCatalog =
   ({ videos, unreadableCount, cachedAt }: CatalogSnapshot): AppThunk =>
-  async (dispatch, _getState, { platformModules }) => {
-    await dispatch(waitUntilLaunched());
-    await dispatch(
+  (dispatch, _getState, { platformModules }) =>
+    dispatch(
       commitRecordChanges(state => {
         const isUnchanged =
           JSON.stringify(selectStoredCatalog(state)?.videos) === JSON.stringify(videos);
@@ -37,4 +35,3 @@ export const storeCatalog =
         };
       }),
     );
-  };
