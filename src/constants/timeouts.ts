@@ -11,5 +11,5 @@ export const TRANSFER_IDLE_TIMEOUT_MS = 15_000;
 
 export const PROGRESS_INTERVAL_MS = 250;
 
-/** For this long after a serial check, a log needs no check of its own: a Wi-Fi change is slower. */
+/** Logs that start this soon after a serial check share the next. Assumes a slower Wi-Fi change. */
 export const LOG_GROUP_DURATION_MS = 500;

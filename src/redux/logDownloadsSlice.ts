@@ -26,7 +26,7 @@ export interface LogDownloadRun {
   outcomes: Record<string, LogDownloadOutcome>;
 }
 
-export function createFailure(log: RemoteLog, error: unknown): SettledLog {
+export function createFailureOutcome(log: RemoteLog, error: unknown): SettledLog {
   return { log, status: 'failed', errorCode: getErrorCode(error) };
 }
 

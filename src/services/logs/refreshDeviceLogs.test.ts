@@ -21,7 +21,7 @@ it('replaces a listing in which only a size changed', async () => {
   expect(app.getListedLogs()).toMatchObject([{ sizeBytes: 200 }]);
 });
 
-it('finds the device unreachable without a periodic probe if it goes during the listing', async () => {
+it('marks the device unreachable at once if it disconnects during the listing', async () => {
   const app = await launchAppWithDeviceLogs([LOG]);
   app.world.applyPatch({ listingFault: 'timeout' });
   const refresh = app.store.dispatch(refreshDeviceLogs(app.device.id));

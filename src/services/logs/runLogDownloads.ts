@@ -19,7 +19,7 @@ function createLogCursor(getState: () => RootState, signal: AbortSignal): LogCur
       }
       return signal.aborted ? undefined : log;
     },
-    skipLog() {
+    advanceIndex() {
       logIndex += 1;
     },
   };

@@ -1,13 +1,14 @@
 import { matchesRemoteLog } from '../../lib/logIdentity';
-import { createFailure, logDownloadsSettled } from '../../redux/logDownloadsSlice';
+import { createFailureOutcome, logDownloadsSettled } from '../../redux/logDownloadsSlice';
 import { selectLogFilesByName } from '../../redux/logSelectors';
 import { getLocalPath } from '../../storage/fileStorage';
 import type { LogFile, RemoteLog } from '../../types/logs';
 import type { AppThunk } from '../appDependencies';
 import { commitRecordChanges } from '../commitRecordChanges';
-import { findDuplicate, validateDownload } from './inspectDownload';
+import { findDuplicateLogFile } from './findDuplicateLogFile';
 import { rememberLogKeys } from './rememberLogKeys';
 import type { DownloadedLog } from './transferLog';
+import { validateDownload } from './validateDownload';
 
 /** A valid download. Unless it is a duplicate, its file is in place and has no record yet. */
 interface StagedLog {
@@ -28,7 +29,7 @@ const stageDownload =
   async (_dispatch, getState, { fileStorage, platformModules }) => {
     const { log, sizeBytes, temporaryPath } = download;
     await validateDownload(fileStorage, download);
-    const duplicate = await findDuplicate(fileStorage, download, [
+    const duplicate = await findDuplicateLogFile(fileStorage, download, [
       ...(selectLogFilesByName(getState(), deviceId).get(log.name) ?? []),
       ...getNewLogFiles(stagedLogs),
     ]);
@@ -65,7 +66,7 @@ const commitStagedLogs =
       for (const { localPath } of newLogFiles) {
         await fileStorage.discardFile(localPath);
       }
-      dispatch(logDownloadsSettled(stagedLogs.map(({ log }) => createFailure(log, error))));
+      dispatch(logDownloadsSettled(stagedLogs.map(({ log }) => createFailureOutcome(log, error))));
       return;
     }
 
@@ -90,7 +91,7 @@ export const storeDownloadedLogs =
         stagedLogs.push(await dispatch(stageDownload(deviceId, download, stagedLogs)));
       } catch (error) {
         await fileStorage.discardFile(download.temporaryPath);
-        dispatch(logDownloadsSettled([createFailure(download.log, error)]));
+        dispatch(logDownloadsSettled([createFailureOutcome(download.log, error)]));
       }
     }
     await dispatch(commitStagedLogs(deviceId, stagedLogs));

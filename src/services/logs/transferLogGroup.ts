@@ -1,6 +1,6 @@
 import { MAX_GROUPED_LOG_BYTES } from '../../constants/limits';
 import { LOG_GROUP_DURATION_MS } from '../../constants/timeouts';
-import { createFailure, logDownloadsSettled } from '../../redux/logDownloadsSlice';
+import { createFailureOutcome, logDownloadsSettled } from '../../redux/logDownloadsSlice';
 import type { Device } from '../../types/devices';
 import type { RemoteLog } from '../../types/logs';
 import type { AppThunk } from '../appDependencies';
@@ -10,7 +10,7 @@ import { transferLog, type DownloadedLog } from './transferLog';
 /** The logs of a run that have not been requested yet. */
 export interface LogCursor {
   peekLog(): RemoteLog | undefined;
-  skipLog(): void;
+  advanceIndex(): void;
 }
 
 interface LogGroup {
@@ -33,7 +33,7 @@ export const transferLogGroup =
       (log.sizeBytes <= MAX_GROUPED_LOG_BYTES && performance.now() < deadlineMs);
 
     for (let log = cursor.peekLog(); log && canJoinGroup(log); log = cursor.peekLog()) {
-      cursor.skipLog();
+      cursor.advanceIndex();
       try {
         downloads.push(await dispatch(transferLog(log, signal)));
       } catch (error) {
@@ -43,7 +43,7 @@ export const transferLogGroup =
     return { downloads };
   };
 
-/** Confirms that `device` sent the group. Rejects and keeps no file if it does not answer. */
+/** Confirms that `device` sent the group. Otherwise it deletes the files and rejects. */
 export const confirmLogGroup =
   (device: Device, { downloads, failure }: LogGroup): AppThunk =>
   async (dispatch, _getState, { fileStorage }) => {
@@ -59,6 +59,6 @@ export const confirmLogGroup =
     }
     // The device still answers, so the failure is that log's own.
     if (failure) {
-      dispatch(logDownloadsSettled([createFailure(failure.log, failure.error)]));
+      dispatch(logDownloadsSettled([createFailureOutcome(failure.log, failure.error)]));
     }
   };

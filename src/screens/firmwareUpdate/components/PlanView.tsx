@@ -36,7 +36,7 @@ export const PlanView = ({ device, plan }: { device: Device; plan: UpdatePlan })
   };
 
   return (
-    <UpdateLayout device={device} actions={renderActions()} needsAttention={needsDownload}>
+    <UpdateLayout device={device} actions={renderActions()} shouldScrollToTop={needsDownload}>
       {needsDownload && <DownloadBanner deviceId={device.id} plan={plan} />}
       {canInstall && <ConnectionBanner device={device} />}
       <PathHero device={device} plan={plan} />

@@ -12,23 +12,23 @@ interface UpdateLayoutProps {
   device: Device;
   actions?: ReactNode;
   /** When this turns true, the content scrolls to its banners. */
-  needsAttention?: boolean;
+  shouldScrollToTop?: boolean;
 }
 
 /** The frame of every view of Firmware Update, so that none of them can omit a "Do not fly". */
 export const UpdateLayout = ({
   device,
   actions,
-  needsAttention,
+  shouldScrollToTop,
   children,
 }: PropsWithChildren<UpdateLayoutProps>) => {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (needsAttention) {
+    if (shouldScrollToTop) {
       scrollRef.current?.scrollTo({ y: 0, animated: false });
     }
-  }, [needsAttention]);
+  }, [shouldScrollToTop]);
 
   return (
     <Screen

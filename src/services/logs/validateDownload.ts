@@ -1,7 +1,6 @@
 import { AppError } from '../../lib/AppError';
 import { isHtmlDocument } from '../../lib/isHtmlDocument';
 import type { FileStorage } from '../../storage/fileStorage';
-import type { LogFile } from '../../types/logs';
 import type { DownloadedLog } from './transferLog';
 
 const HTML_SNIFF_BYTES = 512;
@@ -21,29 +20,4 @@ export async function validateDownload(
       `Received ${sizeBytes} bytes of ${log.name}; listed size is ${log.sizeBytes}, Content-Length is ${contentLengthBytes}`,
     );
   }
-}
-
-/** Finds the entry of `logFiles` that has the download's name, type and content. */
-export async function findDuplicate(
-  fileStorage: FileStorage,
-  { log, temporaryPath, sizeBytes }: DownloadedLog,
-  logFiles: LogFile[],
-): Promise<LogFile | undefined> {
-  const candidates = logFiles.filter(
-    logFile =>
-      logFile.remoteName === log.name &&
-      logFile.logType === log.type &&
-      logFile.sizeBytes === sizeBytes,
-  );
-  if (candidates.length === 0) {
-    return undefined;
-  }
-  const sha256 = await fileStorage.computeSha256(temporaryPath);
-  for (const candidate of candidates) {
-    const hasFile = await fileStorage.hasFile(candidate.localPath);
-    if (hasFile && (await fileStorage.computeSha256(candidate.localPath)) === sha256) {
-      return candidate;
-    }
-  }
-  return undefined;
 }
