@@ -17,13 +17,13 @@ const sharedOptions = {
   testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
 };
 
-/** Runs every test that renders as one platform. */
+/** Runs the tests that render as one platform. A `*.android.test.tsx` is for Android only. */
 const createPlatformProject = platform => ({
   ...sharedOptions,
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { ...reactNativePreset.haste, defaultPlatform: platform },
-  testMatch: ['**/*.test.tsx'],
+  testMatch: ['**/*.test.tsx', ...(platform === 'android' ? [] : ['!**/*.android.test.tsx'])],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
   transform: { '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer') },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { openDeviceHub, pressButton } from '../support/deviceScreens';
 import { openLocalLogs, openSendToSupport, selectAllLogs } from '../support/logScreens';
 import { advanceTime, pressAndroidBackButton, renderApp } from '../support/renderApp';
 import { openTab, openVideos } from '../support/tabScreens';
-
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 async function pressBack() {
   await pressAndroidBackButton();
@@ -14,7 +11,7 @@ async function pressBack() {
 
 const queryHeading = name => screen.queryByRole('heading', { name });
 
-describeOnAndroid("Android's back button", () => {
+describe("Android's back button", () => {
   it.each([/^Logs/, /^Firmware Update/, 'Report a problem', 'Update history', 'About this device'])(
     'returns from %s to the Device Hub',
     async buttonName => {
