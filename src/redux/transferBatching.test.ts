@@ -1,4 +1,5 @@
 import { PROGRESS_INTERVAL_MS } from '../constants/timeouts';
+import { getLogKey } from '../lib/logIdentity';
 import {
   logDownloadRunStatusChanged,
   logDownloadsRequested,
@@ -35,10 +36,13 @@ it.each([
 
 it('changes the state before it notifies', () => {
   const { store } = subscribeAfter(DOWNLOAD_STARTED);
+  const log = { name: 'a.log' };
 
-  store.dispatch(logDownloadsSettled([{ log: { name: 'a.log' }, status: 'saved' }]));
+  store.dispatch(logDownloadsSettled([{ log, status: 'saved' }]));
 
-  expect(Object.values(store.getState().logDownloads.run.outcomes)).toEqual([{ status: 'saved' }]);
+  expect(store.getState().logDownloads.run.outcomes).toEqual({
+    [getLogKey(log)]: { status: 'saved' },
+  });
 });
 
 it('notifies at once when a download ends', () => {

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { createPackage } from '../fakes/samplePackages';
 import { openDeviceHub, pressButton, waitForText } from '../support/deviceScreens';
 import { openDownloadedUpdate, openFirmwareUpdate } from '../support/firmwareScreens';
 
 const INTERNET_NEEDED = 'Internet needed – switch networks';
+const LATER_STEP_MISSING = 'A later step is not downloaded yet';
 const UP_TO_DATE_DEVICES = { radar400: { firmwareVersion: '1.2.3' } };
 
 const getButton = name => screen.getByRole('button', { name });
@@ -102,5 +104,37 @@ describe('Firmware Update', () => {
     await pressButton(app, /^Download update/);
 
     expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
+  });
+});
+
+describe('a path whose second package was replaced after the download', () => {
+  async function openIncompleteUpdate() {
+    const app = await openDeviceHub();
+    const { vendor } = app.phone.world;
+    const firstStep = { family: 'radar400', version: '1.2.21', fromVersions: ['1.2.2'] } as const;
+    const secondStep = { family: 'radar400', version: '1.2.3', fromVersions: ['1.2.21'] } as const;
+    vendor.packages = [createPackage(firstStep), createPackage(secondStep)];
+    await pressButton(app, /Firmware Update/);
+    await pressButton(app, /^Download update/);
+    await waitForText('Install 1.2.21');
+    vendor.packages[1] = createPackage({ ...secondStep, sizeBytes: 200_000 });
+    await pressButton(app, 'Check again');
+    await waitForText(LATER_STEP_MISSING);
+    return app;
+  }
+
+  it('shows how much of the path is stored', async () => {
+    await openIncompleteUpdate();
+
+    expect(screen.getByText('100 of 300 kB')).toBeOnTheScreen();
+  });
+
+  it('downloads the missing package from the banner', async () => {
+    const app = await openIncompleteUpdate();
+
+    await pressButton(app, 'Download');
+    await waitForText('Install 1.2.21');
+
+    expect(screen.queryByText(LATER_STEP_MISSING)).not.toBeOnTheScreen();
   });
 });
