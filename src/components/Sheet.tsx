@@ -84,7 +84,8 @@ export const Sheet = ({ title, isOpen, onClose, children }: PropsWithChildren<Sh
       style={{ marginHorizontal }}
       onDismiss={onClose}
     >
-      <BottomSheetView>
+      {/* After a window resize, the library moves the sheet only once its content is laid out again. */}
+      <BottomSheetView key={height}>
         <ScrollView bounces={false} style={{ maxHeight: height - insets.top - spacing.xl }}>
           <View
             role="dialog"
